@@ -1,0 +1,48 @@
+import { NOTE_COUNT } from '../protocol';
+
+// Stays set from a note's start until the arp's next tick, so that a short note isn't missed.
+const AWAITING_TICK = 1 << 8;
+
+/** Which pitches are down, and which sources keep each one down. */
+export class ActiveNotes {
+  readonly velocities: StaticArray<f32> = new StaticArray<f32>(NOTE_COUNT);
+  downCount: i32 = 0;
+  private readonly marks: StaticArray<i32> = new StaticArray<i32>(NOTE_COUNT);
+
+  sourcesOf(note: i32): i32 {
+    return this.marks[note] & ~AWAITING_TICK;
+  }
+
+  add(note: i32, source: i32, velocity: f32): void {
+    if (this.sourcesOf(note) === 0) this.downCount++;
+    this.marks[note] |= source | AWAITING_TICK;
+    this.velocities[note] = velocity;
+  }
+
+  /** Returns whether that ended the note. */
+  remove(note: i32, sources: i32): boolean {
+    if (this.sourcesOf(note) === 0) return false;
+    this.marks[note] &= ~sources | AWAITING_TICK;
+    if (this.sourcesOf(note) !== 0) return false;
+    this.downCount--;
+    return true;
+  }
+
+  /** How many notes the next tick chooses from. */
+  choices(): i32 {
+    let count = 0;
+    for (let note = 0; note < NOTE_COUNT; note++) count += i32(this.marks[note] !== 0);
+    return count;
+  }
+
+  /** Counts from the lowest; `rank` is less than `choices()`. */
+  choice(rank: i32): i32 {
+    let note = 0;
+    while (this.marks[note] === 0 || rank-- > 0) note++;
+    return note;
+  }
+
+  forgetEnded(): void {
+    for (let note = 0; note < NOTE_COUNT; note++) this.marks[note] &= ~AWAITING_TICK;
+  }
+}

@@ -1,0 +1,76 @@
+import { DENORMAL_GUARD, SILENT_ENERGY } from './block';
+import { EchoGains } from './EchoGains';
+
+// Distances along the line are fixed-point ticks, so that a moving read never loses precision.
+export const TICK_BITS = 14;
+export const TICKS_PER_FRAME = 1 << TICK_BITS;
+
+/** A loop of recent audio, with feedback. */
+export class DelayLine {
+  private readonly samples: StaticArray<f32>;
+  private readonly mask: i32;
+  private head: i32 = 0;
+  private framesToSilence: i32 = 0;
+
+  /** `capacity` is in frames, and a power of two. */
+  constructor(capacity: i32) {
+    this.samples = new StaticArray<f32>(capacity);
+    this.mask = capacity - 1;
+  }
+
+  /** True while sound is anywhere on the line, where a longer time could still reach it. */
+  isRinging(): boolean {
+    return this.framesToSilence > 0;
+  }
+
+  sampleAt(framesBack: i32): f32 {
+    return this.samples[(this.head - framesBack) & this.mask];
+  }
+
+  /** Reads from `distance` ticks back, a distance that grows by `drift` ticks each frame. */
+  read(out: StaticArray<f32>, distance: i32, drift: i32, frames: i32): void {
+    const samples = this.samples;
+    const mask = this.mask;
+    const speed = TICKS_PER_FRAME - drift;
+    let position = (this.head << TICK_BITS) - distance;
+    for (let i = 0; i < frames; i++) {
+      const index = position >>> TICK_BITS;
+      const fraction = f32(position & (TICKS_PER_FRAME - 1)) / f32(TICKS_PER_FRAME);
+      const early = samples[index & mask];
+      out[i] = early + (samples[(index + 1) & mask] - early) * fraction;
+      position += speed;
+    }
+  }
+
+  /** Writes `block` and the fed-back `echo` to the line, and mixes the echo into `block`. */
+  circulate(block: StaticArray<f32>, echo: StaticArray<f32>, gains: EchoGains, frames: i32): void {
+    const samples = this.samples;
+    const mask = this.mask;
+    const head = this.head;
+    const sendStep = gains.send.step;
+    const feedbackStep = gains.feedback.step;
+    const dryStep = gains.mix.dry.step;
+    const wetStep = gains.mix.wet.step;
+    let send = gains.send.from;
+    let feedback = gains.feedback.from;
+    let dry = gains.mix.dry.from;
+    let wet = gains.mix.wet.from;
+    let energy: f32 = 0;
+
+    for (let i = 0; i < frames; i++) {
+      send += sendStep;
+      feedback += feedbackStep;
+      dry += dryStep;
+      wet += wetStep;
+      const input = block[i];
+      const delayed = echo[i];
+      const written = input * send + delayed * feedback + DENORMAL_GUARD;
+      samples[(head + i) & mask] = written;
+      energy += written * written;
+      block[i] = input * dry + delayed * wet;
+    }
+
+    this.head = (head + frames) & mask;
+    this.framesToSilence = energy > SILENT_ENERGY ? mask : max(this.framesToSilence - frames, 0);
+  }
+}

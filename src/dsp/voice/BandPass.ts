@@ -1,0 +1,86 @@
+import { BandTuning } from '../parts/BandTuning';
+import { DENORMAL_GUARD } from '../parts/block';
+import { MakeUpGain } from '../parts/MakeUpGain';
+import { clamp } from '../parts/math';
+
+const LOWEST_HZ: f32 = 20;
+const HIGHEST_HZ: f32 = 18000;
+
+// Q of each two-pole stage: 0.5 with no resonance, 16 at full.
+const WIDEST_Q: f32 = 0.5;
+const Q_DOUBLINGS: f32 = 5;
+
+export function resonanceToQ(resonance: f32): f32 {
+  return WIDEST_Q * Mathf.exp2(resonance * Q_DOUBLINGS);
+}
+
+/** The voice's four-pole filter: two like band-pass stages in series. */
+export class BandPass {
+  private readonly tuning: BandTuning = new BandTuning();
+  private readonly makeUp: MakeUpGain = new MakeUpGain();
+  private band1: f32 = 0;
+  private low1: f32 = 0;
+  private band2: f32 = 0;
+  private low2: f32 = 0;
+
+  restart(): void {
+    this.band1 = this.low1 = this.band2 = this.low2 = 0;
+    this.makeUp.reset();
+  }
+
+  tune(hertz: f32, q: f32, frames: i32): void {
+    this.tuning.moveTo(clamp(hertz, LOWEST_HZ, HIGHEST_HZ), q, 1, frames);
+    // Broadband sound loses the square root of the band's width.
+    this.makeUp.advance(Mathf.sqrt(q / WIDEST_Q), frames);
+  }
+
+  render(block: StaticArray<f32>, frames: i32): void {
+    const tuning = this.tuning;
+    const gainStep = tuning.gain.step;
+    const keepStep = tuning.keep.step;
+    const coupleStep = tuning.couple.step;
+    const leakStep = tuning.leak.step;
+    const makeUpStep = this.makeUp.gain.step;
+    let gain = tuning.gain.from;
+    let keep = tuning.keep.from;
+    let couple = tuning.couple.from;
+    let leak = tuning.leak.from;
+    let makeUp = this.makeUp.gain.from;
+    let band1 = this.band1 + DENORMAL_GUARD;
+    let low1 = this.low1;
+    let band2 = this.band2 + DENORMAL_GUARD;
+    let low2 = this.low2;
+    let energyIn: f32 = 0;
+    let energyOut: f32 = 0;
+
+    for (let i = 0; i < frames; i++) {
+      gain += gainStep;
+      keep += keepStep;
+      couple += coupleStep;
+      leak += leakStep;
+      makeUp += makeUpStep;
+
+      const input = block[i];
+      const drive1 = gain * input - low1;
+      const next1 = keep * band1 + couple * drive1;
+      low1 = low1 + couple * band1 + leak * drive1;
+
+      const drive2 = gain * (band1 + next1) - low2;
+      const next2 = keep * band2 + couple * drive2;
+      low2 = low2 + couple * band2 + leak * drive2;
+
+      const output = band2 + next2;
+      band1 = next1;
+      band2 = next2;
+      energyIn += input * input;
+      energyOut += output * output;
+      block[i] = output * makeUp;
+    }
+
+    this.band1 = band1;
+    this.low1 = low1;
+    this.band2 = band2;
+    this.low2 = low2;
+    this.makeUp.listen(energyIn, energyOut);
+  }
+}

@@ -1,0 +1,119 @@
+import { param } from '../params';
+import { crossfade, newBlock } from '../parts/block';
+import { atMost, FRAME_SECONDS, pitchRatio } from '../parts/math';
+import { Ramp } from '../parts/Ramp';
+import { Param } from '../protocol';
+import { bandFor, POINT_BYTES, SILENT_BAND, TABLE_BITS, tableAddress } from './waveTables';
+
+// The phase is a 32-bit integer that wraps once a cycle.
+const PHASE_PER_CYCLE: f32 = 4294967296;
+const FRACTION_BITS = 32 - TABLE_BITS;
+const HIGHEST_HZ: f32 = 22000;
+
+const otherFamily = newBlock();
+const otherBand = newBlock();
+
+/**
+ * Between 8 and 16, a float's low 20 bits are its fraction. That converts ±4 cycles to a phase
+ * without the range checks that a cast brings.
+ */
+function cyclesToPhase(cycles: f32): i32 {
+  return reinterpret<i32>(cycles + 12) << 12;
+}
+
+/** What all five voices share of one oscillator. */
+export class OscillatorSettings {
+  readonly family: Ramp = new Ramp();
+  readonly morph: Ramp = new Ramp();
+  /** How far the modulator pushes the phase, in cycles. Pushing the phase leaves the pitch true. */
+  readonly fmDepth: Ramp = new Ramp();
+  tuning: f32 = 1;
+
+  read(family: Param, morph: Param, coarse: Param, fine: Param, frames: i32): void {
+    this.family.moveTo(param(family), frames);
+    this.morph.moveTo(param(morph), frames);
+    this.tuning = pitchRatio(param(coarse) + param(fine) / 100);
+  }
+}
+
+export class Oscillator {
+  hertz: f32 = 0;
+  private phase: i32 = 0;
+  private speed: i32 = 0;
+  private lastSpeed: i32 = 0;
+  private band: i32 = SILENT_BAND;
+  private lastBand: i32 = SILENT_BAND;
+
+  constructor(
+    private readonly settings: OscillatorSettings,
+    private readonly modulator: StaticArray<f32>,
+  ) {}
+
+  restart(): void {
+    this.phase = 0;
+  }
+
+  tune(noteHertz: f32, modulatorHertz: f32): void {
+    const hertz = atMost(noteHertz * this.settings.tuning, HIGHEST_HZ);
+    const deviation = Mathf.PI * 2 * this.settings.fmDepth.to * modulatorHertz;
+    this.hertz = hertz;
+    this.lastSpeed = this.speed;
+    this.speed = i32(hertz * (PHASE_PER_CYCLE * FRAME_SECONDS));
+    this.lastBand = this.band;
+    this.band = hertz < HIGHEST_HZ ? bandFor(hertz + deviation) : SILENT_BAND;
+  }
+
+  render(out: StaticArray<f32>, frames: i32): void {
+    const endPhase = this.readBand(out, this.band, frames);
+    if (this.lastBand !== this.band) {
+      this.readBand(otherBand, this.lastBand, frames);
+      crossfade(out, otherBand, 1, -1 / f32(frames), frames);
+    }
+    this.phase = endPhase;
+  }
+
+  private readBand(out: StaticArray<f32>, band: i32, frames: i32): i32 {
+    const family = this.settings.family;
+    const secondOnly = family.restsAt(1);
+    const endPhase = this.readTable(out, tableAddress(band, i32(secondOnly)), frames);
+    if (!secondOnly && !family.restsAt(0)) {
+      this.readTable(otherFamily, tableAddress(band, 1), frames);
+      crossfade(out, otherFamily, family.from, family.step, frames);
+    }
+    return endPhase;
+  }
+
+  private readTable(out: StaticArray<f32>, table: usize, frames: i32): i32 {
+    const modulator = this.modulator;
+    const modulated = !this.settings.fmDepth.restsAt(0);
+    const depthStep = this.settings.fmDepth.step;
+    const morphStep = this.settings.morph.step;
+    const speedStep = (this.speed - this.lastSpeed) / frames;
+    let depth = this.settings.fmDepth.from;
+    let morph = this.settings.morph.from;
+    let speed = this.lastSpeed;
+    let phase = this.phase;
+
+    for (let i = 0; i < frames; i++) {
+      morph += morphStep;
+      speed += speedStep;
+      phase += speed;
+      let at = phase;
+      if (modulated) {
+        depth += depthStep;
+        at += cyclesToPhase(modulator[i] * depth);
+      }
+      // Four loads from one address, furthest first, share one bounds check in the C build.
+      const point = table + (at >>> FRACTION_BITS) * POINT_BYTES;
+      const nextBright = load<f32>(point, 12);
+      const nextPlain = load<f32>(point, 8);
+      const bright = load<f32>(point, 4);
+      const plain = load<f32>(point, 0);
+      const here = plain + (bright - plain) * morph;
+      const next = nextPlain + (nextBright - nextPlain) * morph;
+      const fraction = f32(at & ((1 << FRACTION_BITS) - 1)) / f32(1 << FRACTION_BITS);
+      out[i] = here + (next - here) * fraction;
+    }
+    return phase;
+  }
+}
