@@ -1,0 +1,92 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { BUTTON_RADIUS, GAP, MARGIN, TOUCH } from '@/src/theme/metrics';
+import { themed, useSheet } from '@/src/theme/theme';
+
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+type Props = {
+  name: string;
+  /** `mark` puts a dot on a pill, and says what the dot means. */
+  items: { label: string; mark?: string }[];
+  selected: number | null;
+  onSelect(index: number): void;
+};
+
+// The chosen pill comes to rest this far in, which brings its neighbours into view.
+const LEAD_IN = 130;
+
+export function Pills({ name, items, selected, onSelect }: Props) {
+  const styles = useSheet(sheets);
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef<number[]>([]);
+  const animated = !useReducedMotion();
+
+  useEffect(() => {
+    const x = Math.max(0, (offsets.current[selected ?? 0] ?? 0) - LEAD_IN);
+    scroller.current?.scrollTo({ x, animated });
+  }, [selected, animated]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}>
+      <View role="tablist" aria-label={name} style={styles.row}>
+        {items.map(({ label, mark }, index) => {
+          const chosen = index === selected;
+          return (
+            <Touchable
+              key={label}
+              role="tab"
+              aria-selected={chosen}
+              aria-label={mark ? `${label}, ${mark}` : label}
+              onPress={() => onSelect(index)}
+              onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
+              style={styles.target}>
+              <View style={[styles.pill, chosen && styles.chosen]}>
+                <Label
+                  size="button"
+                  weight="medium"
+                  color={chosen ? 'onFill' : 'text'}
+                  style={styles.word}>
+                  {label}
+                </Label>
+                {mark ? <View style={[styles.dot, chosen && styles.dotOnChosen]} /> : null}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const sheets = themed((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },
+  row: { flexDirection: 'row', gap: GAP - 2, paddingHorizontal: MARGIN },
+  target: { minHeight: TOUCH, justifyContent: 'center' },
+  pill: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 11,
+    borderRadius: BUTTON_RADIUS,
+    backgroundColor: colors.card,
+  },
+  word: { fontSize: 14 },
+  chosen: { backgroundColor: colors.accentFill },
+  dot: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    width: 6,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colors.accent,
+  },
+  dotOnChosen: { backgroundColor: colors.onFill },
+}));

@@ -1,0 +1,67 @@
+import { createContext, useContext, useState } from 'react';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** True where buttons must work while other fingers are down. Pressable follows only the first. */
+export const ManyFingersContext = createContext(false);
+
+export type TouchableProps = ViewProps & { onPress(): void; disabled?: boolean };
+
+const TAP_SLOP = 16;
+const LONGEST_PRESS_MS = 60_000;
+
+/** Lets a screen reader press a view that handles its own touches. */
+export function activatedBy(action: () => void): ViewProps {
+  return {
+    accessible: true,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: action,
+    onAccessibilityTap: action,
+  };
+}
+
+function GestureTouchable({ onPress, disabled = false, style, ...view }: TouchableProps) {
+  const [pressed, setPressed] = useState(false);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .maxDistance(TAP_SLOP)
+    .maxDuration(LONGEST_PRESS_MS)
+    .onBegin(() => setPressed(true))
+    .onStart(() => onPress())
+    .onFinalize(() => setPressed(false));
+
+  return (
+    <GestureDetector gesture={tap} touchAction="pan-x">
+      <View
+        {...view}
+        {...activatedBy(() => disabled || onPress())}
+        aria-disabled={disabled}
+        tabIndex={0}
+        style={[style, pressed && styles.pressed, disabled && styles.disabled]}
+      />
+    </GestureDetector>
+  );
+}
+
+export function Touchable({ onPress, ...props }: TouchableProps) {
+  const manyFingers = useContext(ManyFingersContext);
+  if (manyFingers) return <GestureTouchable role="button" {...props} onPress={onPress} />;
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        props.style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { partField, settingField } from '@/src/patch/fields';
+import { isLinked } from '@/src/patch/modulation';
+import { PARAMS, type ParamId } from '@/src/patch/parameters';
+import { DIRECTIONS, tableSetting } from '@/src/patch/sound';
+
+import { useApp, useSlice } from '../appState';
+import { Card } from '../Card';
+import { AmountKnob } from './AmountKnob';
+import { bindField } from './binding';
+import { LiveReadout } from './LiveReadout';
+import { LiveRing } from './LiveRing';
+import { ReachLines } from './ReachLines';
+import { Slider } from './Slider';
+
+/** The five-part control: a value, and how far each direction of tilt moves it. */
+export function ParamCard({ id }: { id: ParamId }) {
+  const { sound } = useApp();
+  const spec = PARAMS[id];
+  const linked = useSlice(sound.store, (state) => isLinked(state.sound.params[id]));
+  const editing = useMemo(
+    () => ({
+      binding: bindField(sound, partField(id, 'value')),
+      reset: () => sound.set(settingField(id), tableSetting(id)),
+    }),
+    [sound, id],
+  );
+
+  return (
+    <Card testID={`card-${id}`}>
+      <View>
+        <Slider
+          {...editing}
+          label={spec.label}
+          name={spec.name}
+          range={spec}
+          readout={linked ? <LiveReadout id={id} /> : undefined}>
+          {linked && <ReachLines id={id} />}
+          <LiveRing id={id} />
+        </Slider>
+        <View style={styles.knobs}>
+          {DIRECTIONS.map((direction) => (
+            <AmountKnob key={direction} id={id} direction={direction} />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  knobs: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8, paddingBottom: 6 },
+});
