@@ -1,0 +1,1 @@
+export { ArpScreen as default } from '@/src/screens/arp/ArpScreen';

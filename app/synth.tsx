@@ -1,0 +1,1 @@
+export { SynthScreen as default } from '@/src/screens/SynthScreen';

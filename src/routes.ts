@@ -1,0 +1,2 @@
+// Named here, not found by expo-router, because the browser preview is a second Expo root.
+export const routes = require.context('../app');
