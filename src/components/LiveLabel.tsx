@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
 import { useLive, type Source } from './appState';
@@ -20,7 +20,8 @@ export function LiveLabel<State>({ source, text, widest, align = 'left', ...look
   const shown = useLive(source, text);
   const [initial] = useState(() => text(source.getState()));
   const { style, maxFontSizeMultiplier } = useLabelProps({ ...look, figures: true });
-  const animatedProps = useAnimatedProps(() => ({ text: shown.get() }) as TextInputProps);
+  // A render of TextInput puts `defaultValue` back in place of `text`, so both follow.
+  const animatedProps = useAnimatedProps(() => ({ text: shown.get(), defaultValue: shown.get() }));
 
   return (
     <View aria-hidden style={styles.slot}>

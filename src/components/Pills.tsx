@@ -1,12 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// React Native's own would cancel the fingers on the keys when it scrolls on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BUTTON_RADIUS, GAP, MARGIN, TOUCH } from '@/src/theme/metrics';
 import { themed, useSheet } from '@/src/theme/theme';
 
 import { Label } from './Label';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 type Props = {
   name: string;
@@ -42,7 +44,7 @@ export function Pills({ name, items, selected, onSelect }: Props) {
           return (
             <Touchable
               key={label}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={chosen}
               aria-label={mark ? `${label}, ${mark}` : label}
               onPress={() => onSelect(index)}

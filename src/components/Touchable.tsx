@@ -1,11 +1,14 @@
 import { createContext, useContext, useState } from 'react';
-import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 /** True where buttons must work while other fingers are down. Pressable follows only the first. */
 export const ManyFingersContext = createContext(false);
 
 export type TouchableProps = ViewProps & { onPress(): void; disabled?: boolean };
+
+/** VoiceOver has no trait for a tab, and would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAP_SLOP = 16;
 const LONGEST_PRESS_MS = 60_000;
@@ -22,20 +25,20 @@ export function activatedBy(action: () => void): ViewProps {
 
 function GestureTouchable({ onPress, disabled = false, style, ...view }: TouchableProps) {
   const [pressed, setPressed] = useState(false);
+  const press = () => disabled || onPress();
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .enabled(!disabled)
     .maxDistance(TAP_SLOP)
     .maxDuration(LONGEST_PRESS_MS)
     .onBegin(() => setPressed(true))
-    .onStart(() => onPress())
+    .onStart(press)
     .onFinalize(() => setPressed(false));
 
   return (
     <GestureDetector gesture={tap} touchAction="pan-x">
       <View
         {...view}
-        {...activatedBy(() => disabled || onPress())}
+        {...activatedBy(press)}
         aria-disabled={disabled}
         tabIndex={0}
         style={[style, pressed && styles.pressed, disabled && styles.disabled]}

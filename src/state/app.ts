@@ -28,9 +28,12 @@ export async function launchApp(devices: Devices) {
   const recordings = createRecordings(devices, playback, dialogs, notices);
   const recorder = createRecorder(engine, power, devices.files, recordings, notices);
 
+  // Given up in the background and asked for again, as the system may have made a new window.
+  let inFront = true;
   let awake = false;
   function updateKeepAwake() {
-    const wanted = settings.store.getState().keepAwake || recorder.store.getState().takeId !== null;
+    const recording = recorder.store.getState().takeId !== null;
+    const wanted = inFront && (recording || settings.store.getState().keepAwake);
     if (wanted !== awake) system.setKeepAwake(wanted);
     awake = wanted;
   }
@@ -46,6 +49,8 @@ export async function launchApp(devices: Devices) {
       saveNow();
     }
     motion.setForeground(inForeground);
+    inFront = inForeground;
+    updateKeepAwake();
   });
 
   // On a timer of its own, so that turning motion off stops neither the playhead nor a take.

@@ -35,7 +35,8 @@ export function adjustable({
 
   return {
     accessible: true,
-    role: 'slider',
+    // Not role="slider", which gives VoiceOver no adjustable trait.
+    accessibilityRole: 'adjustable',
     'aria-label': name,
     'aria-valuemin': signed ? -100 : 0,
     'aria-valuemax': 100,

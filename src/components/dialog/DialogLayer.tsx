@@ -29,6 +29,7 @@ function DialogCard({ dialog }: { dialog: Dialog }) {
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={dialog.title}
         onAccessibilityEscape={dialog.cancel}
         style={[styles.card, { marginTop: top + MARGIN, marginBottom: bottom + MARGIN }]}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
 import type { Dialog, TextDialog } from '@/src/state/dialogs';
@@ -13,6 +13,9 @@ export function TextQuestion({ dialog }: { dialog: Dialog & TextDialog }) {
   const look = useLabelProps({});
   const [text, setText] = useState(dialog.initial);
   const [problem, setProblem] = useState<string>();
+  const input = useRef<TextInput>(null);
+  // Not autoFocus, which on iOS leaves the text unselected.
+  useEffect(() => input.current?.focus(), []);
 
   function submit() {
     const refusal = dialog.submit(text);
@@ -28,7 +31,7 @@ export function TextQuestion({ dialog }: { dialog: Dialog & TextDialog }) {
         </Label>
         <TextInput
           {...look}
-          autoFocus
+          ref={input}
           selectTextOnFocus
           autoCorrect={false}
           autoCapitalize={dialog.numeric ? 'none' : 'words'}

@@ -6,7 +6,7 @@ import { themed, useSheet } from '@/src/theme/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Label } from '../Label';
-import { Touchable } from '../Touchable';
+import { TAB_ROLE, Touchable } from '../Touchable';
 
 export type Tab = { route: string; label: string; icon: IconName };
 
@@ -20,7 +20,7 @@ function TabButton({
   const styles = useSheet(sheets);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={chosen}
       onPress={() => onSelect(tab.route)}
       style={[styles.tab, chosen && styles.chosen]}>
