@@ -10,6 +10,9 @@ const HIGHEST_HZ: f32 = 18000;
 const WIDEST_Q: f32 = 0.5;
 const Q_DOUBLINGS: f32 = 5;
 
+// Even the widest band takes about this much from a saw.
+const WIDEST_MAKE_UP: f32 = 1.5;
+
 export function resonanceToQ(resonance: f32): f32 {
   return WIDEST_Q * Mathf.exp2(resonance * Q_DOUBLINGS);
 }
@@ -31,7 +34,7 @@ export class BandPass {
   tune(hertz: f32, q: f32, frames: i32): void {
     this.tuning.moveTo(clamp(hertz, LOWEST_HZ, HIGHEST_HZ), q, 1, frames);
     // Broadband sound loses the square root of the band's width.
-    this.makeUp.advance(Mathf.sqrt(q / WIDEST_Q), frames);
+    this.makeUp.advance(WIDEST_MAKE_UP * Mathf.sqrt(q / WIDEST_Q), frames);
   }
 
   render(block: StaticArray<f32>, frames: i32): void {

@@ -13,8 +13,8 @@ const A4 = 69;
 const A4_HZ: f32 = 440;
 const KEY_TRACKING_CENTRE = 60;
 
-// Leaves room for a five-note chord under the limiter.
-const VOICE_GAIN: f32 = 0.25;
+// Loud enough for a phone's speaker, with room for an ordinary chord under the limiter.
+const VOICE_GAIN: f32 = 0.32;
 const STOLEN_FADE_SECONDS: f32 = 0.006;
 
 // Tones render one after another, so they share their scratch blocks.
