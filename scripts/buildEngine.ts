@@ -9,7 +9,8 @@ import * as protocol from '@/src/dsp/protocol';
 
 import { BUILD, CHECKED_WASM, ENGINE_WASM, HOST, ROOT } from './paths';
 
-const MEMORY_PAGES = 64;
+// 4 MB to allocate from, and the margin beyond it that src/dsp/parts/bounds.ts counts on.
+const MEMORY_PAGES = 80;
 
 const SOURCE = path.join(ROOT, 'src/dsp');
 const GENERATED = path.join(HOST, 'generated');

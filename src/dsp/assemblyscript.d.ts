@@ -11,7 +11,7 @@ declare function f32(value: number): f32;
 declare function f64(value: number | boolean): f64;
 declare function min<T extends number>(a: T, b: T): T;
 declare function max<T extends number>(a: T, b: T): T;
-declare function abs(value: i32): i32;
+declare function unreachable(): never;
 declare function reinterpret<T extends number>(value: number): T;
 declare function changetype<T>(value: unknown): T;
 declare function load<T extends number>(address: usize, byteOffset: i32): T;

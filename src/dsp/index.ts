@@ -1,8 +1,10 @@
 // The engine's whole outside. `render` and `status` return addresses in its memory.
 
 import { Engine } from './Engine';
+import { trapIfOverAllocated } from './parts/bounds';
 
 const engine = new Engine();
+trapIfOverAllocated();
 
 export function command(kind: f64, a: f64, b: f64, c: f64, d: f64): void {
   engine.command(i32(kind), a, b, c, d);

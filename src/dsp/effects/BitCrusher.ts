@@ -1,5 +1,5 @@
 import { param } from '../params';
-import { peakOf } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { atLeast, FRAME_SECONDS } from '../parts/math';
 import { CHANNELS, Param, SAMPLE_RATE } from '../protocol';
 
@@ -16,6 +16,16 @@ const SILENT_PEAK: f32 = 1e-5;
 // Adding and removing 1.5 × 2²³ rounds a float to a whole number, with no call into the C library.
 const ROUNDER: f32 = 12582912;
 
+export function peakOf(stereo: StaticArray<f32>, frames: i32): f32 {
+  const samples = provenArray(stereo);
+  let square: f32 = 0;
+  for (let i = 0; i < provenFrames(frames) * CHANNELS; i++) {
+    const sample = samples[i];
+    square = atLeast(sample * sample, square);
+  }
+  return Mathf.sqrt(square);
+}
+
 /**
  * Rounds to 2^bits levels. Full scale follows the sound's own peak, so every depth is audible,
  * and one bit is neither silent nor deafening, however loud the patch is.
@@ -30,13 +40,14 @@ export class BitCrusher {
       this.fullScale = 0;
       return;
     }
-    const peak = peakOf(stereo, frames * CHANNELS);
+    const peak = peakOf(stereo, frames);
     this.followPeak(peak, frames);
     if (peak < SILENT_PEAK) return;
 
     const step = this.fullScale * 1.001 * Mathf.exp2(1 - bits);
     const perStep: f32 = 1 / step;
-    for (let i = 0; i < frames * CHANNELS; i++) {
+    stereo = provenArray(stereo);
+    for (let i = 0; i < provenFrames(frames) * CHANNELS; i++) {
       const level = stereo[i] * perStep - 0.5 + ROUNDER - ROUNDER;
       stereo[i] = (level + 0.5) * step;
     }

@@ -1,6 +1,7 @@
 import { param } from '../params';
 import { BandTuning } from '../parts/BandTuning';
 import { clear, DENORMAL_GUARD, newBlock } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { MakeUpGain } from '../parts/MakeUpGain';
 import { Ramp } from '../parts/Ramp';
 import { Param } from '../protocol';
@@ -55,7 +56,9 @@ class Resonator {
     const leak = this.tuning.leak.to;
     let band = this.band + DENORMAL_GUARD;
     let low = this.low;
-    for (let i = 0; i < frames; i++) {
+    out = provenArray(out);
+    input = provenArray(input);
+    for (let i = 0; i < provenFrames(frames); i++) {
       const drive = gain * input[i] - low;
       const next = keep * band + couple * drive;
       low = low + couple * band + leak * drive;
@@ -110,7 +113,9 @@ export class Formant {
     let mix = this.mix.from;
     let dryEnergy: f32 = 0;
     let wetEnergy: f32 = 0;
-    for (let i = 0; i < frames; i++) {
+    block = provenArray(block);
+    voiced = provenArray(voiced);
+    for (let i = 0; i < provenFrames(frames); i++) {
       boost += boostStep;
       mix += mixStep;
       const dry = block[i];

@@ -1,4 +1,5 @@
 import { param } from '../params';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { atLeast, FRAME_SECONDS, magnitude } from '../parts/math';
 import { Ramp } from '../parts/Ramp';
 import { Param } from '../protocol';
@@ -27,7 +28,8 @@ export class Master {
     const step = this.volume.step;
     let volume = this.volume.from;
     let peak = this.peak;
-    for (let i = 0; i < frames; i++) {
+    stereo = provenArray(stereo);
+    for (let i = 0; i < provenFrames(frames); i++) {
       volume += step;
       const left = stereo[i * 2];
       const right = stereo[i * 2 + 1];

@@ -1,13 +1,12 @@
 import { param } from '../params';
 import { DENORMAL_GUARD, newBlock } from '../parts/block';
-import { DelayLine, TICK_BITS } from '../parts/DelayLine';
+import { provenArray, provenFrames } from '../parts/bounds';
+import { DelayLine, LONGEST_LINE, TICK_BITS } from '../parts/DelayLine';
 import { DelayTap, secondsToTicks } from '../parts/DelayTap';
 import { EchoGains } from '../parts/EchoGains';
 import { onePoleRate, pitchRatio } from '../parts/math';
 import { Param } from '../protocol';
 import { findSplice } from './findSplice';
-
-const CAPACITY = 1 << 17;
 
 // How far a shifting tap strays from the set time (17 ms), and how long its splices last.
 // Short times shrink both, to keep the tap behind the write position.
@@ -21,7 +20,7 @@ const echo = newBlock();
 
 /** A delay whose tap runs fast or slow. The shift is inside the loop, so each repeat adds to it. */
 export class PitchedDelay {
-  private readonly line: DelayLine = new DelayLine(CAPACITY);
+  private readonly line: DelayLine = new DelayLine(LONGEST_LINE);
   private readonly tap: DelayTap = new DelayTap();
   private readonly gains: EchoGains = new EchoGains();
   private smooth: f32 = 0;
@@ -64,7 +63,8 @@ export class PitchedDelay {
   private trimBand(block: StaticArray<f32>, frames: i32): void {
     let smooth = this.smooth;
     let rumble = this.rumble;
-    for (let i = 0; i < frames; i++) {
+    block = provenArray(block);
+    for (let i = 0; i < provenFrames(frames); i++) {
       smooth = smooth * (1 - LOW_PASS_RATE) + (block[i] + DENORMAL_GUARD) * LOW_PASS_RATE;
       rumble = rumble * (1 - HIGH_PASS_RATE) + smooth * HIGH_PASS_RATE;
       block[i] = smooth - rumble;

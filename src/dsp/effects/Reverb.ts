@@ -1,7 +1,9 @@
 import { param } from '../params';
 import { DENORMAL_GUARD, SILENT_ENERGY } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
+import { fractionOf, TICK_BITS, TICKS_PER_FRAME } from '../parts/DelayLine';
 import { DryWet } from '../parts/DryWet';
-import { FRAME_SECONDS, magnitude, onePoleRate } from '../parts/math';
+import { onePoleRate } from '../parts/math';
 import { Ramp } from '../parts/Ramp';
 import { Param } from '../protocol';
 
@@ -33,8 +35,8 @@ const BRIGHTEST_HZ: f32 = 18000;
 const DAMPING_OCTAVES: f32 = 5;
 
 // The tank's length sways by two cents' worth, which keeps a long tail from ringing like metal.
-const SWAY_FRAMES: f32 = 40;
-const SWAY_STEP: f32 = SWAY_FRAMES * 2 * 0.6 * FRAME_SECONDS;
+const SWAY_TICKS = 32 * TICKS_PER_FRAME;
+const SWAY_STEP = TICKS_PER_FRAME / 900;
 
 // Seven taps a side, which together are then about as loud as the dry sound.
 const TAP_GAIN: f32 = 0.5;
@@ -64,7 +66,7 @@ export class Reverb {
   private readonly mix: DryWet = new DryWet();
   private brightness: f32 = 1;
   private head: i32 = 0;
-  private sway: f32 = 0;
+  private sway: i32 = 0;
   private dampedLeft: f32 = 0;
   private dampedRight: f32 = 0;
   private framesToSilence: i32 = 0;
@@ -91,7 +93,7 @@ export class Reverb {
   }
 
   private circulate(input: StaticArray<f32>, frames: i32): void {
-    const ring = plate;
+    const ring = provenArray(plate);
     const head = this.head;
     const brightness = this.brightness;
     const sendStep = this.send.step;
@@ -103,15 +105,15 @@ export class Reverb {
     let right = this.dampedRight;
     let energy: f32 = 0;
 
-    for (let i = 0; i < frames; i++) {
+    input = provenArray(input);
+    for (let i = 0; i < provenFrames(frames); i++) {
       const at = head - i;
       send += sendStep;
       decay += decayStep;
-      sway += SWAY_STEP;
-      if (sway >= SWAY_FRAMES) sway -= SWAY_FRAMES * 2;
-      const shortening = magnitude(sway);
-      const whole = i32(shortening);
-      const fraction = shortening - f32(whole);
+      sway = (sway + SWAY_STEP) & (2 * SWAY_TICKS - 1);
+      const shortening = max(sway - SWAY_TICKS, SWAY_TICKS - sway);
+      const whole = shortening >> TICK_BITS;
+      const fraction = fractionOf(shortening);
 
       let fed = input[i] * send + DENORMAL_GUARD;
       fed = allPass(ring, at + DIFFUSER_1, at + DIFFUSER_2, 0.75, fed);
@@ -143,14 +145,16 @@ export class Reverb {
   }
 
   private pickUp(input: StaticArray<f32>, stereo: StaticArray<f32>, frames: i32): void {
-    const ring = plate;
+    const ring = provenArray(plate);
     const head = this.head;
     const dryStep = this.mix.dry.step;
     const wetStep = this.mix.wet.step;
     let dry = this.mix.dry.from;
     let wet = this.mix.wet.from;
 
-    for (let i = 0; i < frames; i++) {
+    input = provenArray(input);
+    stereo = provenArray(stereo);
+    for (let i = 0; i < provenFrames(frames); i++) {
       const at = head - i;
       dry += dryStep;
       wet += wetStep;

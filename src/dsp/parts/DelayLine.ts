@@ -1,9 +1,16 @@
 import { DENORMAL_GUARD, SILENT_ENERGY } from './block';
+import { provenArray, provenFrames } from './bounds';
 import { EchoGains } from './EchoGains';
 
 // Distances along the line are fixed-point ticks, so that a moving read never loses precision.
 export const TICK_BITS = 14;
 export const TICKS_PER_FRAME = 1 << TICK_BITS;
+
+export const LONGEST_LINE = 1 << 17;
+
+export function fractionOf(ticks: i32): f32 {
+  return f32(ticks & (TICKS_PER_FRAME - 1)) / f32(TICKS_PER_FRAME);
+}
 
 /** A loop of recent audio, with feedback. */
 export class DelayLine {
@@ -12,7 +19,7 @@ export class DelayLine {
   private head: i32 = 0;
   private framesToSilence: i32 = 0;
 
-  /** `capacity` is in frames, and a power of two. */
+  /** `capacity` is in frames: a power of two, up to LONGEST_LINE. */
   constructor(capacity: i32) {
     this.samples = new StaticArray<f32>(capacity);
     this.mask = capacity - 1;
@@ -29,23 +36,31 @@ export class DelayLine {
 
   /** Reads from `distance` ticks back, a distance that grows by `drift` ticks each frame. */
   read(out: StaticArray<f32>, distance: i32, drift: i32, frames: i32): void {
-    const samples = this.samples;
-    const mask = this.mask;
-    const speed = TICKS_PER_FRAME - drift;
+    const samples = provenArray(this.samples);
+    const mask = this.mask & (LONGEST_LINE - 1);
     let position = (this.head << TICK_BITS) - distance;
-    for (let i = 0; i < frames; i++) {
-      const index = position >>> TICK_BITS;
-      const fraction = f32(position & (TICKS_PER_FRAME - 1)) / f32(TICKS_PER_FRAME);
-      const early = samples[index & mask];
-      out[i] = early + (samples[(index + 1) & mask] - early) * fraction;
-      position += speed;
+    let index = position >>> TICK_BITS;
+    let fraction = fractionOf(position);
+    let early = samples[index & mask];
+
+    out = provenArray(out);
+    for (let i = 0; i < provenFrames(frames); i++) {
+      const late = samples[++index & mask];
+      out[i] = early + (late - early) * fraction;
+      early = late;
+      if (drift !== 0) {
+        position += TICKS_PER_FRAME - drift;
+        index = position >>> TICK_BITS;
+        fraction = fractionOf(position);
+        early = samples[index & mask];
+      }
     }
   }
 
   /** Writes `block` and the fed-back `echo` to the line, and mixes the echo into `block`. */
   circulate(block: StaticArray<f32>, echo: StaticArray<f32>, gains: EchoGains, frames: i32): void {
-    const samples = this.samples;
-    const mask = this.mask;
+    const samples = provenArray(this.samples);
+    const mask = this.mask & (LONGEST_LINE - 1);
     const head = this.head;
     const sendStep = gains.send.step;
     const feedbackStep = gains.feedback.step;
@@ -57,7 +72,9 @@ export class DelayLine {
     let wet = gains.mix.wet.from;
     let energy: f32 = 0;
 
-    for (let i = 0; i < frames; i++) {
+    block = provenArray(block);
+    echo = provenArray(echo);
+    for (let i = 0; i < provenFrames(frames); i++) {
       send += sendStep;
       feedback += feedbackStep;
       dry += dryStep;

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '../protocol';
-import { BLOCK_FRAMES, crossfade, newBlock } from './block';
+import { BLOCK_FRAMES, newBlock } from './block';
+import { crossfade } from './crossfade';
 import { DelayLine, TICKS_PER_FRAME } from './DelayLine';
 
 // A block is read before it is written, at up to double speed, so the tap keeps two blocks behind.

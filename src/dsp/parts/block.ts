@@ -1,5 +1,3 @@
-import { atLeast } from './math';
-
 /** The longest block: 0.73 ms, which is also the longest that a command waits. */
 export const BLOCK_FRAMES = 32;
 
@@ -18,28 +16,4 @@ export function newBlock(): StaticArray<f32> {
 
 export function clear(block: StaticArray<f32>): void {
   memory.fill(changetype<usize>(block), 0, BLOCK_FRAMES * 4);
-}
-
-/** Mixes `other` into `block`; its share starts at `share` and moves by `step` each frame. */
-export function crossfade(
-  block: StaticArray<f32>,
-  other: StaticArray<f32>,
-  share: f32,
-  step: f32,
-  frames: i32,
-): void {
-  for (let i = 0; i < frames; i++) {
-    share += step;
-    const sample = block[i];
-    block[i] = sample + (other[i] - sample) * share;
-  }
-}
-
-export function peakOf(samples: StaticArray<f32>, count: i32): f32 {
-  let square: f32 = 0;
-  for (let i = 0; i < count; i++) {
-    const sample = samples[i];
-    square = atLeast(sample * sample, square);
-  }
-  return Mathf.sqrt(square);
 }

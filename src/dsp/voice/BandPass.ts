@@ -1,5 +1,6 @@
 import { BandTuning } from '../parts/BandTuning';
 import { DENORMAL_GUARD } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { MakeUpGain } from '../parts/MakeUpGain';
 import { clamp } from '../parts/math';
 
@@ -56,7 +57,8 @@ export class BandPass {
     let energyIn: f32 = 0;
     let energyOut: f32 = 0;
 
-    for (let i = 0; i < frames; i++) {
+    block = provenArray(block);
+    for (let i = 0; i < provenFrames(frames); i++) {
       gain += gainStep;
       keep += keepStep;
       couple += coupleStep;

@@ -1,3 +1,4 @@
+import { provenArray, provenFrames } from '../parts/bounds';
 import { atMost } from '../parts/math';
 
 /** Sample and hold. The factor may be fractional, so that it sweeps smoothly. */
@@ -17,7 +18,8 @@ export class Downsampler {
     }
     let held = this.held;
     let framesLeft = atMost(this.framesLeft, factor);
-    for (let i = 0; i < frames; i++) {
+    block = provenArray(block);
+    for (let i = 0; i < provenFrames(frames); i++) {
       if (framesLeft < 1) {
         framesLeft += factor;
         held = block[i];

@@ -1,5 +1,7 @@
 import { param } from '../params';
-import { crossfade, newBlock } from '../parts/block';
+import { newBlock } from '../parts/block';
+import { provenAddress, provenArray, provenFrames } from '../parts/bounds';
+import { crossfade } from '../parts/crossfade';
 import { atMost, FRAME_SECONDS, pitchRatio } from '../parts/math';
 import { Ramp } from '../parts/Ramp';
 import { Param } from '../protocol';
@@ -84,7 +86,7 @@ export class Oscillator {
   }
 
   private readTable(out: StaticArray<f32>, table: usize, frames: i32): i32 {
-    const modulator = this.modulator;
+    const modulator = provenArray(this.modulator);
     const modulated = !this.settings.fmDepth.restsAt(0);
     const depthStep = this.settings.fmDepth.step;
     const morphStep = this.settings.morph.step;
@@ -94,7 +96,8 @@ export class Oscillator {
     let speed = this.lastSpeed;
     let phase = this.phase;
 
-    for (let i = 0; i < frames; i++) {
+    out = provenArray(out);
+    for (let i = 0; i < provenFrames(frames); i++) {
       morph += morphStep;
       speed += speedStep;
       phase += speed;
@@ -104,13 +107,13 @@ export class Oscillator {
         at += cyclesToPhase(modulator[i] * depth);
       }
       // Four loads from one address, furthest first, share one bounds check in the C build.
-      const point = table + (at >>> FRACTION_BITS) * POINT_BYTES;
-      const nextBright = load<f32>(point, 12);
+      const point = provenAddress(table) + (at >>> FRACTION_BITS) * POINT_BYTES;
+      const nextExtra = load<f32>(point, 12);
       const nextPlain = load<f32>(point, 8);
-      const bright = load<f32>(point, 4);
+      const extra = load<f32>(point, 4);
       const plain = load<f32>(point, 0);
-      const here = plain + (bright - plain) * morph;
-      const next = nextPlain + (nextBright - nextPlain) * morph;
+      const here = plain + extra * morph;
+      const next = nextPlain + nextExtra * morph;
       const fraction = f32(at & ((1 << FRACTION_BITS) - 1)) / f32(1 << FRACTION_BITS);
       out[i] = here + (next - here) * fraction;
     }

@@ -1,11 +1,11 @@
 import { param } from '../params';
-import { clear, newBlock } from '../parts/block';
+import { newBlock } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { atLeast, FRAME_SECONDS, pitchRatio } from '../parts/math';
 import { Ramp } from '../parts/Ramp';
 import { Param, Stage } from '../protocol';
 import { BandPass } from './BandPass';
 import { Envelope, fall } from './Envelope';
-import { renderNoise } from './noise';
 import { Oscillator } from './Oscillator';
 import { VoiceSettings } from './VoiceSettings';
 
@@ -20,8 +20,6 @@ const STOLEN_FADE_SECONDS: f32 = 0.006;
 // Tones render one after another, so they share their scratch blocks.
 const oscABlock = newBlock();
 const oscBBlock = newBlock();
-const noiseBlock = newBlock();
-const mix = newBlock();
 
 /** One note: oscillators and noise → filter, or around it → amp envelope. */
 export class Tone {
@@ -78,7 +76,6 @@ export class Tone {
   }
 
   addTo(out: StaticArray<f32>, frames: i32): void {
-    const settings = this.settings;
     // The first block glides from this note's own start, not from wherever the last note ended.
     if (!this.begun) this.tune(frames);
     this.begun = true;
@@ -87,18 +84,25 @@ export class Tone {
 
     this.oscB.render(oscBBlock, frames);
     this.oscA.render(oscABlock, frames);
-    renderNoise(noiseBlock, frames);
-    clear(mix);
-    settings.toFilter.addTo(mix, oscABlock, oscBBlock, noiseBlock, frames);
-    this.filter.render(mix, frames);
-    settings.toAmp.addTo(mix, oscABlock, oscBBlock, noiseBlock, frames);
+    this.settings.mixer.route(oscABlock, oscBBlock, frames);
+    this.filter.render(oscABlock, frames);
+    this.amplify(out, oscABlock, oscBBlock, frames);
+  }
 
-    const source = mix;
+  private amplify(
+    out: StaticArray<f32>,
+    filtered: StaticArray<f32>,
+    direct: StaticArray<f32>,
+    frames: i32,
+  ): void {
     const step = this.gain.step;
     let gain = this.gain.from;
-    for (let i = 0; i < frames; i++) {
+    out = provenArray(out);
+    filtered = provenArray(filtered);
+    direct = provenArray(direct);
+    for (let i = 0; i < provenFrames(frames); i++) {
       gain += step;
-      out[i] += source[i] * gain;
+      out[i] += (filtered[i] + direct[i]) * gain;
     }
   }
 

@@ -1,5 +1,6 @@
 import { param } from '../params';
 import { clear, newBlock } from '../parts/block';
+import { provenArray, provenFrames } from '../parts/bounds';
 import { DelayLine } from '../parts/DelayLine';
 import { DelayTap } from '../parts/DelayTap';
 import { Param, SAMPLE_RATE, Stage } from '../protocol';
@@ -64,7 +65,7 @@ export class Voice {
   }
 
   addTo(out: StaticArray<f32>, frames: i32): void {
-    const signal = block;
+    const signal = provenArray(block);
     clear(signal);
     if (this.tone.isSounding()) this.tone.addTo(signal, frames);
     if (this.spare.isSounding()) this.spare.addTo(signal, frames);
@@ -74,7 +75,8 @@ export class Voice {
     else this.tap.jumpTo(this.settings.echoDistance);
     this.tap.read(this.line, echo, frames);
     this.line.circulate(signal, echo, this.settings.echo, frames);
-    for (let i = 0; i < frames; i++) out[i] += signal[i];
+    out = provenArray(out);
+    for (let i = 0; i < provenFrames(frames); i++) out[i] += signal[i];
 
     if (this.framesToRelease > 0) {
       this.framesToRelease -= frames;

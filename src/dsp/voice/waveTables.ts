@@ -1,7 +1,7 @@
 import { SAMPLE_RATE } from '../protocol';
 
 // Band-limited cycles of the four shapes. A band is a harmonic count; each band has one table per
-// family, and each point of a table holds both ends of that family's morph side by side.
+// family, and each point holds the family's plain shape beside what a full morph adds to it.
 
 export const TABLE_BITS = 11;
 export const POINT_BYTES = 8;
@@ -57,9 +57,9 @@ function addHarmonic(band: i32, harmonic: i32): void {
     const value = sine[(point * harmonic) & (TABLE_POINTS - 1)];
     const at = band * 2 * TABLE_LENGTH + point * 2;
     tables[at] += value * triangle;
-    tables[at + 1] += value * saw;
+    tables[at + 1] += value * (saw - triangle);
     tables[at + TABLE_LENGTH] += value * pure;
-    tables[at + TABLE_LENGTH + 1] += value * square;
+    tables[at + TABLE_LENGTH + 1] += value * (square - pure);
   }
 }
 
