@@ -4,8 +4,8 @@ import { MOTION_RATE, type MotionSample, type Tilt } from './MotionSource';
 
 // A One Euro filter: heavy smoothing at rest, next to none in a sweep. docs/performance.md has
 // what these numbers give on real phones' traces.
-const MIN_CUTOFF_HZ = 0.7;
-const BETA = 3.5;
+const MIN_CUTOFF_HZ = 0.6;
+const BETA = 6;
 const SPEED_CUTOFF_HZ = 1;
 
 export function createSmoother(): (sample: MotionSample) => Tilt {
