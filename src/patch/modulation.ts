@@ -49,7 +49,9 @@ export function createFollower(range: Range): typeof modulate {
     lastSetting = setting;
     if (!tilted || justCrossed === null || Math.abs(exact - justCrossed) >= margin) {
       const next = Math.round(exact);
-      justCrossed = tilted && next !== step ? next - Math.sign(next - step) / 2 : null;
+      const threshold = next - Math.sign(next - step) / 2;
+      const hovering = tilted && next !== step && Math.abs(exact - threshold) < margin;
+      justCrossed = hovering ? threshold : null;
       step = next;
     }
     return step / steps;
