@@ -15,6 +15,7 @@ export const WEIGHTS = {
 export const SIZES = {
   title: { fontSize: 30 },
   row: { fontSize: 17 },
+  control: { fontSize: 16 },
   button: { fontSize: 15 },
   detail: { fontSize: 14 },
   small: { fontSize: 12 },
@@ -27,6 +28,7 @@ export type TextSize = keyof typeof SIZES;
 export const LARGEST_SCALE: Record<TextSize, number> = {
   title: 1,
   row: 1.6,
+  control: 1.2,
   button: 1.25,
   detail: 1.6,
   small: 1.3,

@@ -1,4 +1,3 @@
-import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -18,7 +17,7 @@ import { adjustable, askValue } from './adjustable';
 import { bindField, setAtOnce } from './binding';
 import { Dial } from './Dial';
 import { nudgeAmount, roundAmount } from './drags';
-import { knobGestures } from './gestures';
+import { knobGestures, useGestures } from './gestures';
 
 type Props = { id: ParamId; direction: Direction };
 
@@ -37,24 +36,25 @@ function Glow({ direction }: { direction: Direction }) {
   );
 }
 
-function useKnobActions({ id, direction }: Props) {
+function useKnobControl({ id, direction }: Props) {
   const { sound, dialogs, system } = useApp();
-  return useMemo(() => {
-    const binding = bindField(sound, partField(id, direction));
-    const name = `${PARAMS[id].name}, ${direction} tilt`;
-    const step = (way: 1 | -1) => setAtOnce(binding, nudgeAmount(binding.getState(), way));
-    const reset = () => setAtOnce(binding, 0);
-    async function type() {
+  const binding = bindField(sound, partField(id, direction));
+  const name = `${PARAMS[id].name}, ${direction} tilt`;
+  return {
+    name,
+    binding,
+    tick: system.hapticTick,
+    step: (way: 1 | -1) => setAtOnce(binding, nudgeAmount(binding.getState(), way)),
+    reset: () => setAtOnce(binding, 0),
+    async type() {
       const amount = await askValue(dialogs, name, AMOUNT_RANGE, binding.getState());
       if (amount !== null) setAtOnce(binding, roundAmount(amount));
-    }
-    const gestures = knobGestures(binding, { tick: system.hapticTick, reset, type });
-    return { gestures, spokenActions: { name, step, reset, type } };
-  }, [sound, dialogs, system, id, direction]);
+    },
+  };
 }
 
 /** Two clear views over the drawing, so that redrawing it leaves the gestures alone. */
-function TouchZones({ dial, words }: ReturnType<typeof knobGestures>): ReactNode {
+function TouchZones({ dial, words }: ReturnType<typeof knobGestures>) {
   return (
     <>
       <GestureDetector gesture={dial}>
@@ -70,7 +70,8 @@ function TouchZones({ dial, words }: ReturnType<typeof knobGestures>): ReactNode
 export function AmountKnob({ id, direction }: Props) {
   const colors = useColors();
   const { store } = useApp().sound;
-  const { gestures, spokenActions } = useKnobActions({ id, direction });
+  const control = useKnobControl({ id, direction });
+  const gestures = useGestures(knobGestures, control);
   const amount = useSlice(store, ({ sound }) => sound.params[id][direction]);
   const reach = useSlice(store, ({ sound }) => {
     const setting = sound.params[id];
@@ -81,9 +82,7 @@ export function AmountKnob({ id, direction }: Props) {
   const speech = reach ? `${number}, reaches ${spoken(reach)}` : 'Not linked';
 
   return (
-    <View
-      {...adjustable({ ...spokenActions, share: amount, signed: true, speech })}
-      style={styles.cell}>
+    <View {...adjustable({ ...control, share: amount, signed: true, speech })} style={styles.cell}>
       {reach !== null && <Glow direction={direction} />}
       <View style={styles.dial}>
         <Dial amount={amount} color={colors[direction]} />

@@ -6,7 +6,7 @@ import { PARAMS, type ParamId } from '@/src/patch/parameters';
 import { formatValue } from '@/src/patch/valueText';
 
 import { useApp, useSlice } from '../appState';
-import { Label } from '../Label';
+import { Label, type LabelLook } from '../Label';
 import { LiveLabel } from '../LiveLabel';
 import { useTilted } from './LiveRing';
 
@@ -26,10 +26,18 @@ function widestText(id: ParamId): string {
   );
 }
 
+function SetValue({ id, after = '', ...look }: LabelLook & { id: ParamId; after?: string }) {
+  const text = useSlice(useApp().sound.store, ({ sound }) => textAt(id, sound.params[id].value));
+  return (
+    <Label {...look} size="control" figures>
+      {text + after}
+    </Label>
+  );
+}
+
 /** "434 Hz" at rest and "434 Hz → 1.8 kHz" under tilt. Both are laid out, and one is shown. */
 export function LiveReadout({ id }: { id: ParamId }) {
-  const { live, sound } = useApp();
-  const value = useSlice(sound.store, (state) => textAt(id, state.sound.params[id].value));
+  const { live } = useApp();
   const tilted = useTilted(id);
   const underTilt = useAnimatedStyle(() => ({ opacity: tilted.get() }));
   const atRest = useAnimatedStyle(() => ({ opacity: 1 - tilted.get() }));
@@ -37,9 +45,10 @@ export function LiveReadout({ id }: { id: ParamId }) {
   return (
     <View>
       <Animated.View testID={`readout-${id}`} style={[styles.pair, underTilt]}>
-        <Label color="detail" figures>{`${value} → `}</Label>
+        <SetValue id={id} color="detail" after=" → " />
         <LiveLabel
           key={id}
+          size="control"
           weight="semibold"
           source={live}
           text={(positions) => textAt(id, positions[id])}
@@ -47,9 +56,7 @@ export function LiveReadout({ id }: { id: ParamId }) {
         />
       </Animated.View>
       <Animated.View style={[styles.alone, atRest]}>
-        <Label weight="semibold" figures>
-          {value}
-        </Label>
+        <SetValue id={id} weight="semibold" />
       </Animated.View>
     </View>
   );

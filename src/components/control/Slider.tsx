@@ -1,6 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { toPosition, toReal } from '@/src/patch/curve';
 import type { Range } from '@/src/patch/parameters';
@@ -12,7 +11,7 @@ import { Label } from '../Label';
 import { adjustable, askValue } from './adjustable';
 import { setAtOnce, type Binding } from './binding';
 import { nudge } from './drags';
-import { sliderGesture } from './gestures';
+import { SliderTouchArea } from './SliderTouchArea';
 import { Track } from './Track';
 
 type Props = {
@@ -39,10 +38,12 @@ function SliderFace(props: Props & { name: string; type(): void }) {
   return (
     <View {...adjustable({ name, share: position, speech: spoken(text), step, reset, type })}>
       <View style={styles.heading}>
-        <Label weight="medium">{label}</Label>
+        <Label size="control" weight="medium" style={styles.name}>
+          {label}
+        </Label>
         <View style={styles.number}>
           {readout ?? (
-            <Label weight="semibold" figures>
+            <Label size="control" weight="semibold" figures>
               {text}
             </Label>
           )}
@@ -58,23 +59,18 @@ function SliderFace(props: Props & { name: string; type(): void }) {
 export function Slider(props: Props) {
   const { range, binding, reset } = props;
   const name = props.name ?? props.label;
-  const { dialogs, system } = useApp();
+  const { dialogs } = useApp();
 
-  const { gesture, measure, type } = useMemo(() => {
-    async function type() {
-      const real = await askValue(dialogs, name, range, toReal(range, binding.getState()));
-      if (real === null) return;
-      setAtOnce(binding, toPosition(range, range.stepped ? Math.round(real) : real));
-    }
-    return { type, ...sliderGesture(binding, range, { tick: system.hapticTick, reset, type }) };
-  }, [binding, dialogs, name, range, reset, system]);
+  const type = useCallback(async () => {
+    const real = await askValue(dialogs, name, range, toReal(range, binding.getState()));
+    if (real === null) return;
+    setAtOnce(binding, toPosition(range, range.stepped ? Math.round(real) : real));
+  }, [binding, dialogs, name, range]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
-        <SliderFace {...props} name={name} type={type} />
-      </View>
-    </GestureDetector>
+    <SliderTouchArea binding={binding} range={range} reset={reset} type={type}>
+      <SliderFace {...props} name={name} type={type} />
+    </SliderTouchArea>
   );
 }
 
@@ -89,5 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: MARGIN,
     paddingTop: 2,
   },
-  number: { flexGrow: 1, alignItems: 'flex-end' },
+  // Two lines fit, so a number that grows doesn't move the card under a finger.
+  name: { flex: 1, minWidth: 64 },
+  number: { marginLeft: 'auto' },
 });

@@ -31,14 +31,15 @@ export function nudgeAmount(amount: number, way: 1 | -1): number {
   return roundAmount(amount + way * SPOKEN_STEP);
 }
 
+export type Dragged = { binding: Binding; tick(): void };
+export type SliderDragged = Dragged & { range: Range };
+
 // Both drags are relative, and keep their own unrounded place so that small moves add up.
 
-export function createSliderDrag(binding: Binding, range: Range, tick: () => void) {
-  let place = 0;
+export function beginSliderDrag({ binding, range, tick }: SliderDragged) {
+  let place = binding.getState();
   return {
-    begin() {
-      place = binding.getState();
-    },
+    end: binding.commit,
     /** `share` is the move as a share of the track; `stray` is the finger's distance from it. */
     move(share: number, stray: number) {
       place = clamp(place + share * (stray >= FINE_FROM_POINTS ? FINE_SPEED : 1), 0, 1);
@@ -49,14 +50,11 @@ export function createSliderDrag(binding: Binding, range: Range, tick: () => voi
   };
 }
 
-export function createKnobDrag(binding: Binding, tick: () => void) {
+export function beginKnobDrag({ binding, tick }: Dragged) {
   const furthest = KNOB_POINTS + CATCH_POINTS;
-  let travel = 0;
+  let travel = binding.getState() * KNOB_POINTS + Math.sign(binding.getState()) * CATCH_POINTS;
   return {
-    begin() {
-      const amount = binding.getState();
-      travel = amount * KNOB_POINTS + Math.sign(amount) * CATCH_POINTS;
-    },
+    end: binding.commit,
     move(points: number) {
       travel = clamp(travel + points, -furthest, furthest);
       const pastCatch = Math.sign(travel) * Math.max(0, Math.abs(travel) - CATCH_POINTS);

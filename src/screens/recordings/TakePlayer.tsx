@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useApp, useSlice } from '@/src/components/appState';
 import { RoundButton } from '@/src/components/buttons';
 import { adjustable } from '@/src/components/control/adjustable';
 import { asPositions, setAtOnce } from '@/src/components/control/binding';
 import { nudge } from '@/src/components/control/drags';
-import { sliderGesture } from '@/src/components/control/gestures';
+import { SliderTouchArea } from '@/src/components/control/SliderTouchArea';
 import { Track } from '@/src/components/control/Track';
 import { formatClock } from '@/src/components/formatClock';
 import { Label } from '@/src/components/Label';
@@ -16,16 +15,13 @@ import type { Recording } from '@/src/state/recordings';
 import { MARGIN } from '@/src/theme/metrics';
 
 export function TakePlayer({ recording }: { recording: Recording }) {
-  const { playback, recorder, system } = useApp();
+  const { playback, recorder } = useApp();
   const playing = useSlice(playback.store, (state) => state.playing);
   const elapsed = useSlice(playback.store, (state) => Math.floor(state.seconds));
   const length = Math.max(recording.durationMs, 1) / 1000;
 
-  const { range, binding, gesture, measure } = useMemo(() => {
-    const range = linear(0, length, 'seconds');
-    const binding = asPositions(playback.position, range);
-    return { range, binding, ...sliderGesture(binding, range, { tick: system.hapticTick }) };
-  }, [length, playback, system]);
+  const range = useMemo(() => linear(0, length, 'seconds'), [length]);
+  const binding = useMemo(() => asPositions(playback.position, range), [playback, range]);
 
   const spoken = adjustable({
     name: 'Position',
@@ -36,11 +32,11 @@ export function TakePlayer({ recording }: { recording: Recording }) {
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View {...spoken} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+      <SliderTouchArea binding={binding} range={range}>
+        <View {...spoken}>
           <Track binding={binding} range={range} />
         </View>
-      </GestureDetector>
+      </SliderTouchArea>
       <View style={styles.controls}>
         <Label size="detail" color="detail" figures>
           {formatClock(elapsed)}
