@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 
 import { createRoot } from '@/src/Root';
 
@@ -11,9 +10,6 @@ import { browserPlayer } from './devices/browserPlayer';
 import { browserSystem } from './devices/browserSystem';
 import { previewMotion } from './devices/previewMotion';
 import { PreviewFrame } from './preview/PreviewFrame';
-
-// Hides the tabs that aren't in front, as a phone does.
-enableScreens();
 
 const Root = createRoot({
   output: createWorkletOutput(),

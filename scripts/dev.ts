@@ -1,7 +1,7 @@
 import { startExpo } from './expo';
-import { publishEngine } from './preview';
+import { publishStaticFiles } from './preview';
 
-publishEngine();
+publishStaticFiles();
 
 const expo = startExpo(['start', 'dev', '--web', '--localhost', ...process.argv.slice(2)]);
 expo.on('exit', (code) => (process.exitCode = code ?? 0));

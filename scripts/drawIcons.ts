@@ -38,6 +38,9 @@ async function main() {
     await page.setContent(drawing(image));
     await page.screenshot({ path: path.join(ROOT, `assets/${name}.png`), omitBackground: true });
   }
+  await page.setViewportSize({ width: 48, height: 48 });
+  await page.setContent(drawing(IMAGES.icon));
+  await page.screenshot({ path: path.join(ROOT, 'dev/preview/favicon.png') });
   await browser.close();
 }
 

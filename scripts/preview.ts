@@ -17,16 +17,17 @@ const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css',
 };
 
-/** Puts the engine and its worklet where the preview serves them. */
-export function publishEngine(): void {
+/** Puts the engine, its worklet and the icon where the preview serves them. */
+export function publishStaticFiles(): void {
   const entryPoints = [path.join(ROOT, 'dev/audio/worklet.ts')];
   buildSync({ entryPoints, bundle: true, outdir: PUBLIC });
   copyFileSync(ENGINE_WASM, path.join(PUBLIC, 'engine.wasm'));
+  copyFileSync(path.join(ROOT, 'dev/preview/favicon.png'), path.join(PUBLIC, 'favicon.ico'));
 }
 
 /** Builds the preview's production bundle and serves it, for browser tests and benchmarks. */
 export async function serveProductionPreview() {
-  publishEngine();
+  publishStaticFiles();
   runExpo(['export', '--platform', 'web', '--output-dir', EXPORTED, 'dev']);
 
   const server = createServer(({ url = '/' }, response) => {

@@ -17,11 +17,7 @@ export function PreviewFrame({ children }: { children: ReactNode }) {
     <div className="preview">
       <div className="phone">{children}</div>
       <aside aria-label="Preview tools" className={open ? 'tools open' : 'tools'}>
-        <button
-          className="handle"
-          aria-label="Preview tools"
-          aria-expanded={open}
-          onClick={() => setOpen(!open)}>
+        <button className="handle" aria-expanded={open} onClick={() => setOpen(!open)}>
           Tilt
         </button>
         <div className="panel">

@@ -20,6 +20,15 @@
   user-select: none;
 }
 
+/* As a phone does: a hidden tab keeps its layout, and a moving view isn't painted again. */
+[aria-hidden='true'] > div > [role='main'] {
+  content-visibility: hidden;
+}
+
+[data-testid='tilt-dot'] {
+  will-change: transform;
+}
+
 .tools {
   position: fixed;
   top: 112px;

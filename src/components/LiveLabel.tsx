@@ -30,7 +30,7 @@ export function LiveLabel<State>({ source, text, widest, align = 'left', ...look
       </Label>
       <AnimatedInput
         readOnly
-        tabIndex={-1}
+        aria-disabled
         defaultValue={initial}
         animatedProps={animatedProps}
         maxFontSizeMultiplier={maxFontSizeMultiplier}

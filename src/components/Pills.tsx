@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 // React Native's own would cancel the fingers on the keys when it scrolls on Android.
 import { ScrollView } from 'react-native-gesture-handler';
@@ -21,10 +21,38 @@ type Props = {
 // The chosen pill comes to rest this far in, which brings its neighbours into view.
 const LEAD_IN = 130;
 
+type PillProps = Props['items'][number] &
+  Pick<Props, 'onSelect'> & {
+    index: number;
+    chosen: boolean;
+    onPlace(index: number, x: number): void;
+  };
+
+function Pill({ label, mark, index, chosen, onSelect, onPlace }: PillProps) {
+  const styles = useSheet(sheets);
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={chosen}
+      aria-label={mark ? `${label}, ${mark}` : label}
+      onPress={() => onSelect(index)}
+      onLayout={({ nativeEvent }) => onPlace(index, nativeEvent.layout.x)}
+      style={styles.target}>
+      <View style={[styles.pill, chosen && styles.chosen]}>
+        <Label size="button" weight="medium" color={chosen ? 'onFill' : 'text'} style={styles.word}>
+          {label}
+        </Label>
+        {mark ? <View style={[styles.dot, chosen && styles.dotOnChosen]} /> : null}
+      </View>
+    </Touchable>
+  );
+}
+
 export function Pills({ name, items, selected, onSelect }: Props) {
   const styles = useSheet(sheets);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef<number[]>([]);
+  const onPlace = useCallback((index: number, x: number) => void (offsets.current[index] = x), []);
   const animated = !useReducedMotion();
 
   useEffect(() => {
@@ -39,30 +67,13 @@ export function Pills({ name, items, selected, onSelect }: Props) {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}>
       <View role="tablist" aria-label={name} style={styles.row}>
-        {items.map(({ label, mark }, index) => {
-          const chosen = index === selected;
-          return (
-            <Touchable
-              key={label}
-              role={TAB_ROLE}
-              aria-selected={chosen}
-              aria-label={mark ? `${label}, ${mark}` : label}
-              onPress={() => onSelect(index)}
-              onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
-              style={styles.target}>
-              <View style={[styles.pill, chosen && styles.chosen]}>
-                <Label
-                  size="button"
-                  weight="medium"
-                  color={chosen ? 'onFill' : 'text'}
-                  style={styles.word}>
-                  {label}
-                </Label>
-                {mark ? <View style={[styles.dot, chosen && styles.dotOnChosen]} /> : null}
-              </View>
-            </Touchable>
-          );
-        })}
+        {items.map(({ label, mark }, index) => (
+          <Pill
+            key={label}
+            {...{ label, mark, index, onSelect, onPlace }}
+            chosen={index === selected}
+          />
+        ))}
       </View>
     </ScrollView>
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createOfflineOutput } from '@/dev/audio/offlineOutput';
 import { CHECKED_WASM } from '@/scripts/paths';

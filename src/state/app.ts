@@ -22,6 +22,9 @@ export async function launchApp(devices: Devices) {
   const instrument = createInstrument(engine, devices.motion, await autosave.restore());
   const { settings, sound, motion, power } = instrument;
   const saveNow = autosave.watch(instrument);
+  sound.onEditsReplaced(() =>
+    notices.info('Your edits were replaced', 'Undo, at the top of Presets, brings them back.'),
+  );
 
   const playback = createPlayback(devices.player, power, notices);
   const presets = createPresets(devices, sound, dialogs, notices);

@@ -54,6 +54,14 @@ test('Save writes over the loaded preset, and undoing past it shows Edited', asy
   expect(isEdited(app.working())).toBe(true);
 });
 
+test('loading over unsaved edits says how to get them back', () => {
+  app.sound.loadStarter(1);
+  expect(app.notice()).toBeNull();
+  app.sound.set(FM, 0.6);
+  app.sound.loadStarter(2);
+  expect(app.notice().detail).toContain('Undo');
+});
+
 test('duplicates get free names that fit', async () => {
   const preset = await saveAs('x'.repeat(40));
   await app.presets.duplicate(preset);

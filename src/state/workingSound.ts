@@ -40,6 +40,7 @@ export type WorkingSound = ReturnType<typeof createWorkingSound>;
 export function createWorkingSound(initial: Working) {
   const store = createStore(() => ({ ...initial, canUndo: false }));
   const committed = createSignal();
+  const editsReplaced = createSignal();
   const gestures = new Map<string, UndoStep>();
   let history: UndoStep[] = [];
 
@@ -70,6 +71,7 @@ export function createWorkingSound(initial: Working) {
     const { sound, origin } = store.getState();
     if (equal({ sound, origin }, next)) return;
     settle(next, [...history, { revert: () => sound, origin }]);
+    if (isEdited({ sound, origin })) editsReplaced.fire();
   }
 
   /** Keeps the sound's label, and those that Undo brings back, true to a preset that has changed. */
@@ -85,6 +87,7 @@ export function createWorkingSound(initial: Working) {
   return {
     store,
     onCommit: committed.subscribe,
+    onEditsReplaced: editsReplaced.subscribe,
     adjust,
     commit,
     load,

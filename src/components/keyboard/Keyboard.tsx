@@ -18,7 +18,6 @@ export function Keyboard() {
   useFocusEffect(useCallback(() => keys.liftAll, [keys]));
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.width === 0) return;
     const next = layOutKeyboard(layout.width, layout.height);
     setLayout(next);
     setPads(next);

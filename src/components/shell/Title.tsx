@@ -15,9 +15,7 @@ const TWO_LINES = 1.7;
 
 function useWidth() {
   const [width, setWidth] = useState(0);
-  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (layout.height > 0) setWidth(layout.width);
-  };
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => setWidth(layout.width);
   return [width, onLayout] as const;
 }
 

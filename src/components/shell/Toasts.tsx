@@ -55,6 +55,7 @@ export function Toasts() {
   return (
     <Toast
       type="info"
+      swipeable={false}
       config={CONFIG}
       topOffset={top + HEADER_HEIGHT}
       animationConfig={{ type: 'timing', duration: still ? 0 : 180 }}
@@ -64,7 +65,10 @@ export function Toasts() {
 
 const sheets = themed((colors) => ({
   card: {
-    maxWidth: '92%',
+    width: '92%',
+    maxWidth: 480,
+    // Playing goes on underneath.
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP + 2,

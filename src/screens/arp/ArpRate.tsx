@@ -27,8 +27,8 @@ function Period({ division }: { division: Division }) {
     periodText(division, (id) => state.sound.params[id].value),
   );
   return (
-    <View accessible role="group" aria-label={`Time between notes, ${spoken(asSet)}`}>
-      <Row label="Time between notes">
+    <View accessible role="group" aria-label={`Period, ${spoken(asSet)}`}>
+      <Row label="Period">
         <LiveLabel
           weight="semibold"
           align="right"

@@ -25,7 +25,7 @@ export function PlayScreen() {
   return (
     <ManyFingersContext value>
       <View
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={styles.fill}>
         <View style={styles.fill}>
           <SoundHeader folded={folded} />

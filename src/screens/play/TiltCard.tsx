@@ -12,7 +12,8 @@ import { DIRECTIONS, type Direction, type Sound } from '@/src/patch/sound';
 import { CARD_RADIUS, GAP, MARGIN } from '@/src/theme/metrics';
 import { themed, useSheet } from '@/src/theme/theme';
 
-const HINT = 'Hold the phone comfortably, then tap Calibrate.';
+// The button beside it ends the sentence.
+const HINT = 'Hold the phone comfortably, then tap';
 const LARGEST_DIAL = 200;
 
 function describeLinks({ params }: Sound, direction: Direction): string {
@@ -44,7 +45,7 @@ export function TiltCard({ oneRow }: { oneRow: boolean }) {
   const [dialSize, setDialSize] = useState(0);
 
   const hint = available && !calibrated && (
-    <Label size="small" color="detail" style={styles.fill}>
+    <Label size="small" color="detail" style={[styles.fill, styles.toRight]}>
       {HINT}
     </Label>
   );
@@ -79,15 +80,17 @@ export function TiltCard({ oneRow }: { oneRow: boolean }) {
     <View style={[styles.card, styles.compass]}>
       <Links direction="forward" joint=" · " style={styles.centred} />
       <View
-        onLayout={({ nativeEvent }) => setDialSize(nativeEvent.layout.height || dialSize)}
+        onLayout={({ nativeEvent }) => setDialSize(nativeEvent.layout.height)}
         style={[styles.fill, styles.row]}>
         <Links direction="left" joint={'\n'} style={[styles.fill, styles.toRight]} />
         {dialSize > 0 && <TiltDot detailed size={Math.min(dialSize, LARGEST_DIAL)} />}
         <Links direction="right" joint={'\n'} style={styles.fill} />
       </View>
       <Links direction="back" joint=" · " style={[styles.centred, !hint && styles.besideButton]} />
-      {hint && <View style={[styles.row, styles.hint]}>{hint}</View>}
-      <View style={styles.corner}>{calibrate}</View>
+      <View style={hint ? [styles.row, styles.lastLine] : styles.corner}>
+        {hint}
+        {calibrate}
+      </View>
     </View>
   );
 }
@@ -108,6 +111,6 @@ const sheets = themed((colors) => ({
   centred: { textAlign: 'center' },
   toRight: { textAlign: 'right' },
   besideButton: { marginHorizontal: 76 },
-  hint: { marginRight: 76 },
+  lastLine: { marginVertical: -12, gap: 6 },
   corner: { position: 'absolute', right: 12, bottom: -6 },
 }));

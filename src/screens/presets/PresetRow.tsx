@@ -20,7 +20,8 @@ export function PresetRow({ preset }: { preset: PresetSummary }) {
     <LibraryRow
       name={preset.name}
       date={preset.createdAt}
-      aria-label={loaded ? `${preset.name}, loaded` : `Load ${preset.name}`}
+      role="radio"
+      aria-checked={loaded}
       onPress={() => presets.load(preset)}
       onMore={showMenu}>
       {loaded && <Icon name="check" color="accent" />}
