@@ -17,6 +17,7 @@ module.exports = {
   projects: [
     underNode('unit', ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/*.test.ts']),
     underNode('native', ['<rootDir>/test/native/*.test.ts']),
+    underNode('release', ['<rootDir>/test/release/*.test.ts']),
     onPhone('ios'),
     onPhone('android'),
   ],

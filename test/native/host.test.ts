@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { compileWithHost, NATIVE_BUILD, PHONE_FLAGS } from '@/scripts/native/compile';
 import { recordTape } from '@/scripts/native/tape';

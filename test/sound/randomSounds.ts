@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DIVISIONS, SCALE_IDS } from '@/src/patch/music';
 import { mapParams } from '@/src/patch/parameters';
