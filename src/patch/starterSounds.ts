@@ -192,6 +192,7 @@ export const STARTER_SOUNDS = [
       enabled: true,
       steps: 8,
       transpose: [0, 7, 12, 3, 15, 7, 19, 12, 0, 0, 0, 0, 0, 0, 0, 0],
+      resetEnabled: true,
       scaleLock: true,
       root: 9,
       scale: 'minorPentatonic',

@@ -56,6 +56,20 @@ test('with it running, a key waits for the sequencer’s grid, even a tap too sh
   expect(inMs(notes)).toEqual([[60, 375]]);
 });
 
+test('a held note doesn’t hide a short one', () => {
+  const events = [START, { at: 0, hold: 48 }, ...key(72, 0.15, 0.2)];
+  expect(melody({ seconds: 0.45, preset: arp(), events })).toEqual([48, 48, 72, 48]);
+});
+
+test('a chord that is let go is forgotten', () => {
+  const events = [...key(60, 0, 0.2), ...key(64, 0.01, 0.2), ...key(72, 0.35, 0.55)];
+  expect(melody({ seconds: 2, preset: arp({ syncDiv: '1/4' }), events })).toEqual([60, 72]);
+});
+
+test('a tap whose down and up arrive together plays once', () => {
+  expect(melody({ seconds: 1, preset: arp(), events: key(60, 0.1, 0.1) })).toEqual([60]);
+});
+
 test('it takes notes from both sources, and the sequencer goes first on a tie', () => {
   const preset = arp({}, {}, [pattern([48], { lengthSteps: 1 }, '1/4')]);
   expect(melody({ seconds: 0.7, preset, events: [START, { at: 0, hold: 72 }] })).toEqual([

@@ -48,7 +48,10 @@ export class Arpeggiator {
   }
 
   noteEnded(): void {
-    if (!this.withSequencer && this.notes.choices() === 0) this.rest();
+    // A tap that ends before the first tick still gets that tick.
+    if (this.withSequencer || this.notes.downCount > 0 || this.clock.count === 0) return;
+    this.notes.forgetEnded();
+    this.rest();
   }
 
   nextFrame(): f64 {
@@ -60,12 +63,11 @@ export class Arpeggiator {
     if (!this.time.isDue(this.clock.nextFrame())) return;
 
     const tick = this.clock.takeTick();
-    const choices = this.enabled ? this.notes.choices() : 0;
-    if (choices === 0) {
+    const note = this.enabled ? this.notes.choose(tick) : -1;
+    if (note < 0) {
       this.rest();
       return;
     }
-    const note = this.notes.choice(tick % choices);
     const step = tick % this.steps;
     this.notes.forgetEnded();
     this.endNote();

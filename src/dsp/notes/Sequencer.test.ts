@@ -22,6 +22,13 @@ test('a queued pattern starts at the next step 1, at its own rate', () => {
   ]);
 });
 
+test('a change of rate leaves step 1 on the beat', () => {
+  const at = (rate) => playing(pattern([60, null, null, null], {}, rate));
+  const events = [START, { at: 0.6, load: at('1/8') }, { at: 1.3, load: at('1/16') }];
+  const notes = notesPlayed({ seconds: 2.2, preset: at('1/16'), events });
+  expect(notes.map(({ frame }) => frame / 22050)).toEqual([0, 1, 2, 3, 4]);
+});
+
 test('a step has its own velocity and length', () => {
   const play = (step) =>
     hear({ seconds: 0.5, preset: playing(pattern([69, null, null, null], step)), events: [START] });

@@ -30,9 +30,11 @@ export class Sequencer {
 
   setPattern(pattern: i32, stepBeats: f64, length: i32): void {
     if (this.playing && pattern === this.pattern && stepBeats !== this.stepBeats[pattern]) {
-      // The new rate starts at its own next grid line, so the pattern stays on the beat.
+      // The new rate picks up where it would be had it always held, so step 1 stays on the beat.
       const beat = this.beats.positionAt(this.time.firstUnplayed());
-      this.nextStepBeat = Math.ceil(beat / stepBeats) * stepBeats;
+      const stepsSoFar = Math.ceil(beat / stepBeats);
+      this.nextStepBeat = stepsSoFar * stepBeats;
+      this.step = (i32(stepsSoFar) - 1) % length;
     }
     this.stepBeats[pattern] = stepBeats;
     this.lengths[pattern] = length;
