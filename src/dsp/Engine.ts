@@ -60,7 +60,7 @@ export class Engine {
     glideParams(frames);
     this.readParams(frames);
     this.voices.render(this.mono, frames);
-    this.effects.render(this.mono, this.block, frames);
+    this.effects.render(this.mono, this.block, this.voices.isSounding(), frames);
   }
 
   private readParams(frames: i32): void {

@@ -64,6 +64,31 @@ test('loading a sound over ringing tails makes no click', () => {
   expect(sharpestCorner(during(sound, 0.5))).toBeLessThan(NO_CLICK);
 });
 
+test.each([
+  ['unheard', {}],
+  [
+    'short',
+    {
+      'voice.delay.time': 0.02,
+      'voice.delay.mix': 0.5,
+      'fx.delay.time': 0.02,
+      'fx.delay.mix': 0.5,
+    },
+  ],
+])('a load brings no note back out of silence from effects that were %s', (_, before) => {
+  const after = {
+    'voice.delay.time': 1,
+    'voice.delay.mix': 0.5,
+    'fx.delay.time': 1.5,
+    'fx.delay.mix': 0.5,
+    'fx.reverb.mix': 0.5,
+  };
+  const events = [...key(60, 0, 0.2), { at: 0.9, load: patch(after) }];
+  expect(peak(during(hear({ seconds: 2.5, preset: patch(before), events }), 0.9))).toBeLessThan(
+    1e-5,
+  );
+});
+
 test('no starter sound bursts out when it is loaded over another’s tail', () => {
   const chord = [48, 55, 64].flatMap((note) => key(note, 0, 1));
   STARTER_SOUNDS.forEach((_, starter) => {

@@ -23,11 +23,12 @@ export class EffectsRig {
     this.master.readParams(frames);
   }
 
-  render(mono: StaticArray<f32>, stereo: StaticArray<f32>, frames: i32): void {
+  /** `fed` says whether any voice is still sounding. */
+  render(mono: StaticArray<f32>, stereo: StaticArray<f32>, fed: boolean, frames: i32): void {
     this.formant.render(mono, frames);
     // Both keep listening at a mix of 0, so that a tilt brings in a tail that is already there.
-    this.delay.render(mono, frames);
-    this.reverb.render(mono, stereo, frames);
+    this.delay.render(mono, fed, frames);
+    this.reverb.render(mono, stereo, fed || this.delay.isRinging(), frames);
     this.crusher.render(stereo, frames);
     this.master.render(stereo, frames);
   }

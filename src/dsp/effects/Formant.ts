@@ -124,6 +124,6 @@ export class Formant {
       wetEnergy += wet * wet;
       block[i] = dry + (wet * boost - dry) * mix;
     }
-    this.makeUp.listen(dryEnergy, wetEnergy);
+    this.makeUp.listen(dryEnergy, wetEnergy, frames);
   }
 }

@@ -34,7 +34,7 @@ export class PitchedDelay {
     this.gains.moveTo(param(Param.DelayFeedback), param(Param.DelayMix), frames);
   }
 
-  render(block: StaticArray<f32>, frames: i32): void {
+  render(block: StaticArray<f32>, fed: boolean, frames: i32): void {
     const target = secondsToTicks(param(Param.DelayTime));
     const semitones = param(Param.DelayPitch);
     if (!this.isRinging()) this.tap.jumpTo(target);
@@ -44,6 +44,8 @@ export class PitchedDelay {
     this.tap.read(this.line, echo, frames);
     this.trimBand(echo, frames);
     this.line.circulate(block, echo, this.gains, frames);
+    const unheard = this.gains.mix.wet.restsAt(0) && !fed;
+    if (unheard || this.tap.hasHeardAllOf(this.line)) this.line.forget();
   }
 
   /** Lets the tap drift, and splices it back to the far side when it has strayed too far. */

@@ -1,5 +1,5 @@
 import { param } from '../params';
-import { DENORMAL_GUARD, SILENT_ENERGY } from '../parts/block';
+import { clear, DENORMAL_GUARD, SILENT_ENERGY } from '../parts/block';
 import { provenArray, provenFrames } from '../parts/bounds';
 import { fractionOf, TICK_BITS, TICKS_PER_FRAME } from '../parts/DelayLine';
 import { DryWet } from '../parts/DryWet';
@@ -86,10 +86,18 @@ export class Reverb {
     this.mix.moveTo(param(Param.ReverbMix), frames);
   }
 
-  render(input: StaticArray<f32>, stereo: StaticArray<f32>, frames: i32): void {
+  render(input: StaticArray<f32>, stereo: StaticArray<f32>, fed: boolean, frames: i32): void {
     this.circulate(input, frames);
     this.pickUp(input, stereo, frames);
     this.head = (this.head - frames) & RING_MASK;
+    if (!fed && this.isRinging() && this.mix.wet.restsAt(0)) this.forget();
+  }
+
+  /** So that a later rise of the mix brings no tail out of silence. */
+  private forget(): void {
+    clear(plate);
+    this.dampedLeft = this.dampedRight = 0;
+    this.framesToSilence = 0;
   }
 
   private circulate(input: StaticArray<f32>, frames: i32): void {

@@ -1,4 +1,4 @@
-import { DENORMAL_GUARD, SILENT_ENERGY } from './block';
+import { clear, DENORMAL_GUARD, SILENT_ENERGY } from './block';
 import { provenArray, provenFrames } from './bounds';
 import { EchoGains } from './EchoGains';
 
@@ -7,6 +7,9 @@ export const TICK_BITS = 14;
 export const TICKS_PER_FRAME = 1 << TICK_BITS;
 
 export const LONGEST_LINE = 1 << 17;
+
+// More than a pitch-shifting tap strays from its time.
+const SOUND_MARGIN_FRAMES = 4096;
 
 export function fractionOf(ticks: i32): f32 {
   return f32(ticks & (TICKS_PER_FRAME - 1)) / f32(TICKS_PER_FRAME);
@@ -17,7 +20,8 @@ export class DelayLine {
   private readonly samples: StaticArray<f32>;
   private readonly mask: i32;
   private head: i32 = 0;
-  private framesToSilence: i32 = 0;
+  private ringing: boolean = false;
+  private quietFrames: i32 = 0;
 
   /** `capacity` is in frames: a power of two, up to LONGEST_LINE. */
   constructor(capacity: i32) {
@@ -25,9 +29,19 @@ export class DelayLine {
     this.mask = capacity - 1;
   }
 
-  /** True while sound is anywhere on the line, where a longer time could still reach it. */
   isRinging(): boolean {
-    return this.framesToSilence > 0;
+    return this.ringing;
+  }
+
+  /** Whether sound was written within this many ticks. */
+  hasSoundWithin(distance: i32): boolean {
+    return this.quietFrames <= (distance >> TICK_BITS) + SOUND_MARGIN_FRAMES;
+  }
+
+  /** Once its sound can't be heard, so that no later change of time or mix brings an old note back. */
+  forget(): void {
+    if (this.ringing) clear(this.samples);
+    this.ringing = false;
   }
 
   sampleAt(framesBack: i32): f32 {
@@ -88,6 +102,11 @@ export class DelayLine {
     }
 
     this.head = (head + frames) & mask;
-    this.framesToSilence = energy > SILENT_ENERGY ? mask : max(this.framesToSilence - frames, 0);
+    if (energy > SILENT_ENERGY) {
+      this.ringing = true;
+      this.quietFrames = 0;
+    } else if (this.ringing) {
+      this.quietFrames += frames;
+    }
   }
 }

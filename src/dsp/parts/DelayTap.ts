@@ -31,6 +31,12 @@ export class DelayTap {
     return this.fadeLeft > 0;
   }
 
+  hasHeardAllOf(line: DelayLine): boolean {
+    return !line.hasSoundWithin(
+      this.isFading() ? max(this.distance, this.oldDistance) : this.distance,
+    );
+  }
+
   /** Only for a silent line. */
   jumpTo(distance: i32): void {
     this.distance = distance;

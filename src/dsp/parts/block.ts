@@ -14,6 +14,6 @@ export function newBlock(): StaticArray<f32> {
   return new StaticArray<f32>(BLOCK_FRAMES);
 }
 
-export function clear(block: StaticArray<f32>): void {
-  memory.fill(changetype<usize>(block), 0, BLOCK_FRAMES * 4);
+export function clear(samples: StaticArray<f32>): void {
+  memory.fill(changetype<usize>(samples), 0, samples.length * 4);
 }

@@ -1,5 +1,5 @@
-import { brightness, during, loudness, spectrum } from '@/test/sound/measure';
-import { hearNote, NOISE, SAW } from '@/test/sound/scores';
+import { brightness, during, loudness, peak, spectrum } from '@/test/sound/measure';
+import { circling, hear, hearNote, key, NOISE, patch, SAW } from '@/test/sound/scores';
 
 const FILTERED_NOISE = { ...NOISE, 'noise.route': 0, 'filter.freq': 1000 };
 const steady = (values, note = 60) => during(hearNote(values, note, 1.1), 0.3);
@@ -24,6 +24,7 @@ test.each([
   ['noise', FILTERED_NOISE, 60],
   ['a sine at its centre', { 'oscA.route': 0, 'filter.freq': 440 }, 69],
   ['a saw', { ...SAW, 'oscA.route': 0, 'filter.freq': 1200 }, 48],
+  ['a saw whose harmonics all miss the band', { ...SAW, 'oscA.route': 0, 'filter.freq': 720 }, 71],
 ])('holds the loudness of %s as resonance rises', (_, source, note) => {
   const levels = [0, 0.25, 0.5, 0.75, 1].map((resonance) =>
     loudness(steady({ ...source, 'filter.resonance': resonance }, note)),
@@ -42,6 +43,16 @@ test.each([
     note,
   );
   expect(Math.log2(brightness(sound) / 1000)).toBeCloseTo(octaves, 1);
+});
+
+test.each([0.5, 2, 5])('%d sweeps a second at full resonance make no burst', (rate) => {
+  const links = { 'filter.freq': { value: 0.5, left: -0.5, right: 0.5 } };
+  const preset = patch(
+    { ...SAW, 'oscA.route': 0, 'filter.resonance': 1, 'master.volume': 0.2 },
+    { links },
+  );
+  const swept = hear({ seconds: 3, preset, events: [...key(71), ...circling(0, 3, rate)] });
+  expect(peak(swept) / peak(hearNote({ ...SAW, 'master.volume': 0.2 }, 71))).toBeLessThan(2);
 });
 
 test('a source routed to the amp goes around it', () => {

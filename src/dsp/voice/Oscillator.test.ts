@@ -70,6 +70,15 @@ test('FM adds sidebands with B silent, and A stays in tune', () => {
   expect(centsBetween(pitch(sound), 440)).toBeLessThan(1);
 });
 
+test.each([0, 0.2, 1])('full FM from a B morph of %d keeps aliases under −50 dB', (morph) => {
+  for (const note of [60, 72, 84]) {
+    const parts = spectrum(steady({ ...SAW, 'fm.amount': 1, 'oscB.morph': morph }, note));
+    const offHarmonic = (hertz) => Math.abs(((hertz + 20) % hertzOf(note)) - 20) > 10;
+    const alias = parts.strongest((hertz) => hertz < 12000 && offHarmonic(hertz));
+    expect(alias - parts.strongest(() => true)).toBeLessThan(-50);
+  }
+});
+
 test('the pitch envelope bends both oscillators and settles', () => {
   const bend = { 'pitchEnv.amount': 24, 'pitchEnv.decay': 0.5 };
   for (const source of [{}, { 'oscA.level': 0, 'oscB.level': 1, 'oscB.route': 1 }]) {

@@ -2,15 +2,22 @@ import { param } from '../params';
 import { newBlock } from '../parts/block';
 import { provenAddress, provenArray, provenFrames } from '../parts/bounds';
 import { crossfade } from '../parts/crossfade';
-import { atMost, FRAME_SECONDS, pitchRatio } from '../parts/math';
+import { atLeast, atMost, FRAME_SECONDS, pitchRatio } from '../parts/math';
 import { Ramp } from '../parts/Ramp';
-import { Param } from '../protocol';
-import { bandFor, POINT_BYTES, SILENT_BAND, TABLE_BITS, tableAddress } from './waveTables';
+import { Param, SAMPLE_RATE } from '../protocol';
+import { bandUnder, POINT_BYTES, SILENT_BAND, TABLE_BITS, tableAddress } from './waveTables';
 
 // The phase is a 32-bit integer that wraps once a cycle.
 const PHASE_PER_CYCLE: f32 = 4294967296;
 const FRACTION_BITS = 32 - TABLE_BITS;
 const HIGHEST_HZ: f32 = 22000;
+
+// A harmonic up to here folds back above 20 kHz, where nobody hears it.
+const HIGHEST_HARMONIC_HZ: f32 = f32(SAMPLE_RATE - 20000);
+
+// A sharp edge in the modulator would throw the carrier far past the sample rate.
+const HIGHEST_MODULATOR_HZ: f32 = 3200;
+const SAW_SLOPE_PER_HERTZ: f32 = 4;
 
 const otherFamily = newBlock();
 const otherBand = newBlock();
@@ -39,12 +46,14 @@ export class OscillatorSettings {
 }
 
 export class Oscillator {
-  hertz: f32 = 0;
+  private hertz: f32 = 0;
   private phase: i32 = 0;
   private speed: i32 = 0;
   private lastSpeed: i32 = 0;
   private band: i32 = SILENT_BAND;
   private lastBand: i32 = SILENT_BAND;
+  private modulatorBand: i32 = SILENT_BAND;
+  private lastModulatorBand: i32 = SILENT_BAND;
 
   constructor(
     private readonly settings: OscillatorSettings,
@@ -55,23 +64,41 @@ export class Oscillator {
     this.phase = 0;
   }
 
-  tune(noteHertz: f32, modulatorHertz: f32): void {
+  /** `deviation` is the furthest that FM pushes the frequency, which limits the safe harmonics. */
+  tune(noteHertz: f32, deviation: f32): void {
     const hertz = atMost(noteHertz * this.settings.tuning, HIGHEST_HZ);
-    const deviation = Mathf.PI * 2 * this.settings.fmDepth.to * modulatorHertz;
     this.hertz = hertz;
     this.lastSpeed = this.speed;
     this.speed = i32(hertz * (PHASE_PER_CYCLE * FRAME_SECONDS));
     this.lastBand = this.band;
-    this.band = hertz < HIGHEST_HZ ? bandFor(hertz + deviation) : SILENT_BAND;
+    this.band =
+      hertz < HIGHEST_HZ ? bandUnder(HIGHEST_HARMONIC_HZ, hertz + deviation) : SILENT_BAND;
+    this.lastModulatorBand = this.modulatorBand;
+    this.modulatorBand = bandUnder(HIGHEST_MODULATOR_HZ, hertz);
+  }
+
+  /** The steepest slope of `renderAsModulator`'s wave, per second. */
+  steepness(): f32 {
+    const harmonics = atLeast(HIGHEST_MODULATOR_HZ - this.hertz, 0) * this.settings.morph.to;
+    return Mathf.PI * 2 * this.hertz + SAW_SLOPE_PER_HERTZ * harmonics;
+  }
+
+  /** To be called before `render`, which moves the phase on. */
+  renderAsModulator(out: StaticArray<f32>, frames: i32): void {
+    this.readBands(out, this.lastModulatorBand, this.modulatorBand, frames);
   }
 
   render(out: StaticArray<f32>, frames: i32): void {
-    const endPhase = this.readBand(out, this.band, frames);
-    if (this.lastBand !== this.band) {
-      this.readBand(otherBand, this.lastBand, frames);
+    this.phase = this.readBands(out, this.lastBand, this.band, frames);
+  }
+
+  private readBands(out: StaticArray<f32>, from: i32, to: i32, frames: i32): i32 {
+    const endPhase = this.readBand(out, to, frames);
+    if (from !== to) {
+      this.readBand(otherBand, from, frames);
       crossfade(out, otherBand, 1, -1 / f32(frames), frames);
     }
-    this.phase = endPhase;
+    return endPhase;
   }
 
   private readBand(out: StaticArray<f32>, band: i32, frames: i32): i32 {

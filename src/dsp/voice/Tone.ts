@@ -29,7 +29,7 @@ export class Tone {
   private readonly filterEnvelope: Envelope;
   private readonly oscA: Oscillator;
   private readonly oscB: Oscillator;
-  private readonly filter: BandPass = new BandPass();
+  private readonly filter: BandPass;
   private velocity: f32 = 0;
   private pitchEnvelope: f32 = 0;
   private presence: f32 = 0;
@@ -39,6 +39,7 @@ export class Tone {
   constructor(private readonly settings: VoiceSettings) {
     this.ampEnvelope = new Envelope(settings.ampEnvelope);
     this.filterEnvelope = new Envelope(settings.filterEnvelope);
+    this.filter = new BandPass(settings.filter);
     this.oscA = new Oscillator(settings.oscA, oscBBlock);
     this.oscB = new Oscillator(settings.oscB, oscBBlock);
   }
@@ -82,8 +83,9 @@ export class Tone {
     this.advanceEnvelopes(frames);
     this.tune(frames);
 
-    this.oscB.render(oscBBlock, frames);
+    if (!this.settings.oscA.fmDepth.restsAt(0)) this.oscB.renderAsModulator(oscBBlock, frames);
     this.oscA.render(oscABlock, frames);
+    this.oscB.render(oscBBlock, frames);
     this.settings.mixer.route(oscABlock, oscBBlock, frames);
     this.filter.render(oscABlock, frames);
     this.amplify(out, oscABlock, oscBBlock, frames);
@@ -96,13 +98,16 @@ export class Tone {
     frames: i32,
   ): void {
     const step = this.gain.step;
+    const makeUpStep = this.filter.makeUp.gain.step;
     let gain = this.gain.from;
+    let makeUp = this.filter.makeUp.gain.from;
     out = provenArray(out);
     filtered = provenArray(filtered);
     direct = provenArray(direct);
     for (let i = 0; i < provenFrames(frames); i++) {
       gain += step;
-      out[i] += (filtered[i] + direct[i]) * gain;
+      makeUp += makeUpStep;
+      out[i] += (filtered[i] * makeUp + direct[i]) * gain;
     }
   }
 
@@ -121,11 +126,11 @@ export class Tone {
     const bend = param(Param.PitchEnvAmount) * this.pitchEnvelope;
     const hertz = A4_HZ * pitchRatio(f32(this.note - A4) + bend);
     this.oscB.tune(hertz, 0);
-    this.oscA.tune(hertz, this.oscB.hertz);
+    this.oscA.tune(hertz, this.settings.oscA.fmDepth.to * this.oscB.steepness());
 
     const tracking = f32(this.note - KEY_TRACKING_CENTRE) * param(Param.FilterKeyTrack);
     const sweep = param(Param.FilterEnvAmount) * this.filterEnvelope.level * 12;
     const centre = param(Param.FilterFreq) * pitchRatio(tracking + sweep);
-    this.filter.tune(centre, this.settings.filterQ, frames);
+    this.filter.tune(centre, frames);
   }
 }

@@ -42,7 +42,11 @@ export class Voice {
   }
 
   isSounding(): boolean {
-    return this.tone.isSounding() || this.line.isRinging();
+    return this.hasTone() || this.line.isRinging();
+  }
+
+  private hasTone(): boolean {
+    return this.tone.isSounding() || this.spare.isSounding();
   }
 
   start(note: i32, velocity: f32): void {
@@ -77,6 +81,8 @@ export class Voice {
     this.line.circulate(signal, echo, this.settings.echo, frames);
     out = provenArray(out);
     for (let i = 0; i < provenFrames(frames); i++) out[i] += signal[i];
+    const unheard = this.settings.echo.mix.wet.restsAt(0) && !this.hasTone();
+    if (unheard || this.tap.hasHeardAllOf(this.line)) this.line.forget();
 
     if (this.framesToRelease > 0) {
       this.framesToRelease -= frames;

@@ -2,7 +2,7 @@ import { param } from '../params';
 import { secondsToTicks } from '../parts/DelayTap';
 import { EchoGains } from '../parts/EchoGains';
 import { Param } from '../protocol';
-import { resonanceToQ } from './BandPass';
+import { BandPassSettings } from './BandPass';
 import { EnvelopeSettings, fallRate } from './Envelope';
 import { Mixer } from './Mixer';
 import { OscillatorSettings } from './Oscillator';
@@ -14,9 +14,9 @@ export class VoiceSettings {
   readonly mixer: Mixer = new Mixer();
   readonly ampEnvelope: EnvelopeSettings = new EnvelopeSettings();
   readonly filterEnvelope: EnvelopeSettings = new EnvelopeSettings();
+  readonly filter: BandPassSettings = new BandPassSettings();
   readonly echo: EchoGains = new EchoGains();
   pitchFallRate: f32 = 0;
-  filterQ: f32 = 1;
   echoDistance: i32 = 0;
 
   read(frames: i32): void {
@@ -27,7 +27,7 @@ export class VoiceSettings {
     this.ampEnvelope.read(Param.AmpAttack, frames);
     this.filterEnvelope.read(Param.FilterAttack, frames);
     this.pitchFallRate = fallRate(param(Param.PitchEnvDecay), frames);
-    this.filterQ = resonanceToQ(param(Param.FilterResonance));
+    this.filter.setResonance(param(Param.FilterResonance));
     this.echo.moveTo(param(Param.VoiceDelayFeedback), param(Param.VoiceDelayMix), frames);
     this.echoDistance = secondsToTicks(param(Param.VoiceDelayTime));
   }

@@ -1,5 +1,3 @@
-import { SAMPLE_RATE } from '../protocol';
-
 // Band-limited cycles of the four shapes. A band is a harmonic count; each band has one table per
 // family, and each point holds the family's plain shape beside what a full morph adds to it.
 
@@ -9,8 +7,6 @@ const TABLE_POINTS = 1 << TABLE_BITS;
 // The first point is repeated at the end, so that interpolation needn't wrap.
 const TABLE_LENGTH = (TABLE_POINTS + 1) * 2;
 
-// A harmonic up to here folds back above 20 kHz, where nobody hears it.
-const HIGHEST_HARMONIC_HZ: f32 = f32(SAMPLE_RATE - 20000);
 const MOST_HARMONICS = 512;
 
 // A full-height square would be twice as loud as the other shapes.
@@ -39,9 +35,9 @@ export function tableAddress(band: i32, family: i32): usize {
   return changetype<usize>(tables) + (band * 2 + family) * TABLE_LENGTH * 4;
 }
 
-/** The richest band that doesn't alias audibly at this pitch; the fundamental is always kept. */
-export function bandFor(hertz: f32): i32 {
-  return richestBand[min(max(i32(HIGHEST_HARMONIC_HZ / hertz), 1), MOST_HARMONICS)];
+/** The richest band with nothing over `ceiling` at this pitch; the fundamental is always kept. */
+export function bandUnder(ceiling: f32, hertz: f32): i32 {
+  return richestBand[min(max(i32(ceiling / hertz), 1), MOST_HARMONICS)];
 }
 
 /** Adds one term of each shape's Fourier series. All start in phase, so no morph cancels. */
