@@ -10,7 +10,7 @@ export type TouchableProps = ViewProps & { onPress(): void; disabled?: boolean }
 /** VoiceOver has no trait for a tab, and would read one as plain text. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-const TAP_SLOP = 16;
+const TAP_SLOP = 10;
 const LONGEST_PRESS_MS = 60_000;
 
 /** Lets a screen reader press a view that handles its own touches. */

@@ -4,7 +4,8 @@ const MAX_NAME_LENGTH = 40;
 
 function clean(text: string): string[] {
   const oneLine = text.normalize('NFC').replace(/[\u0000-\u001f\u007f\u2028\u2029]+/g, ' ');
-  return Array.from(oneLine.trim());
+  const showsSomething = /[^\s\p{Cf}]/u.test(oneLine);
+  return showsSomething ? Array.from(oneLine.trim()) : [];
 }
 
 export function readName(text: string): Reading<string> {

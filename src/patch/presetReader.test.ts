@@ -82,7 +82,7 @@ test('bpm and arp.msOffset win over a value in params, which keeps the amounts',
 test.each([
   ['empty', '', 'It is empty.'],
   ['binary', [0x89, 0x50, 0x4e, 0x47, 0, 0xff], 'It is not UTF-8 text.'],
-  ['cut-off', CLEAN.slice(0, 900), 'It is not JSON, or is cut off.'],
+  ['cut-off', CLEAN.slice(0, 900), 'It is not valid JSON, or is cut off.'],
   ['deeply nested', '['.repeat(200000) + ']'.repeat(200000), 'It is nested too deeply.'],
   [
     'crowded',

@@ -83,7 +83,7 @@ export function parseJsonFile(bytes: Uint8Array): unknown {
   } catch (error) {
     // Hermes runs out of stack on deep nesting before we can measure it.
     throw new InvalidPreset(
-      error instanceof RangeError ? TOO_DEEP : 'It is not JSON, or is cut off.',
+      error instanceof RangeError ? TOO_DEEP : 'It is not valid JSON, or is cut off.',
     );
   }
 }

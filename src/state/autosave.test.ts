@@ -26,6 +26,21 @@ test('the working sound, its preset and the settings are back after a restart', 
   });
 });
 
+test('edits that a load replaced can be undone to after a restart, until there are new ones', async () => {
+  const first = await launchTestApp();
+  first.sound.set(FM, 0.7);
+  first.sound.loadStarter(1);
+  first.sound.loadStarter(2);
+
+  const second = await first.relaunch();
+  second.sound.undo();
+  expect([second.working().origin.name, FM.get(second.working().sound)]).toEqual(['Default', 0.7]);
+
+  second.sound.loadStarter(1);
+  second.sound.set(FM, 0.2);
+  expect((await second.relaunch()).working().canUndo).toBe(false);
+});
+
 test('going to the background saves a drag that is under way', async () => {
   const app = await launchTestApp();
   app.sound.adjust(FM, 0.3);

@@ -6,8 +6,8 @@ import type { Instrument } from './instrument';
 import type { Notices } from './notices';
 import { fromStarter, isEdited, type Working } from './workingSound';
 
-function toWorking({ sound, edited, ...label }: StoredSound): Working {
-  return { sound, origin: { ...label, saved: edited ? null : sound } };
+function toWorking({ sound, edited, name, presetId, starter }: StoredSound): Working {
+  return { sound, origin: { name, presetId, starter, saved: edited ? null : sound } };
 }
 
 function toStored(working: Working): StoredSound {
@@ -36,6 +36,7 @@ export function createAutosave(keyValue: KeyValueStore, notices: Notices) {
       return {
         settings: settings ?? DEFAULT_SETTINGS,
         working: sound ? toWorking(sound) : fromStarter(0),
+        replaced: sound?.replaced && toWorking(sound.replaced),
       };
     },
 
@@ -44,9 +45,13 @@ export function createAutosave(keyValue: KeyValueStore, notices: Notices) {
       const saveSettings = notices.guarded('Settings could not be saved', () =>
         settingsValue.save(settings.store.getState()),
       );
-      const saveSound = notices.guarded('Your sound could not be saved', () =>
-        soundValue.save(toStored(sound.store.getState())),
-      );
+      const saveSound = notices.guarded('Your sound could not be saved', () => {
+        const replaced = sound.replacedEdits();
+        return soundValue.save({
+          ...toStored(sound.store.getState()),
+          replaced: replaced && toStored(replaced),
+        });
+      });
 
       settings.onCommit(saveSettings);
       sound.onCommit(() => {

@@ -19,10 +19,10 @@ export type Instrument = ReturnType<typeof createInstrument>;
 export function createInstrument(
   engine: AudioEngine,
   motionSource: MotionSource,
-  initial: { settings: Settings; working: Working },
+  initial: { settings: Settings; working: Working; replaced?: Working },
 ) {
   const settings = createSettings(initial.settings);
-  const sound = createWorkingSound(initial.working);
+  const sound = createWorkingSound(initial.working, initial.replaced);
   const motion = createMotion(motionSource, settings);
   const live = createLiveValues(engine, sound, motion);
   const power = createAudioPower(engine, settings);

@@ -106,6 +106,13 @@ test('an imported file’s id is never trusted', async () => {
   expect(await names()).toEqual(['Theirs', 'Mine']);
 });
 
+test('an import over the loaded preset loads it, so that Save can’t undo the import', async () => {
+  await saveAs('Mine');
+  const file = JSON.stringify({ version: 1, params: { 'fm.amount': { value: 0.4 } } });
+  await app.importFile('mine.json', file, 'Overwrite');
+  expect([FM.get(app.working().sound), isEdited(app.working())]).toEqual([0.4, false]);
+});
+
 test('a 500 MB file is refused without being read', async () => {
   const read = jest.fn();
   app.devices.exchange.pick.mockResolvedValueOnce({ name: 'film.mp4', size: 500e6, read });

@@ -114,6 +114,10 @@ export function createPresets(
     const target = picked && (await claim(picked.name));
     if (!picked || !target) return;
     const preset = await write(target, picked.sound);
+    // Otherwise the next Save would write the old sound back over the import.
+    if (preset.id === working.store.getState().origin.presetId) {
+      working.load(fromPreset(preset, picked.sound));
+    }
     working.relabel(preset.id, { name: preset.name, saved: picked.sound });
     notices.info(`Imported “${preset.name}”`);
   }

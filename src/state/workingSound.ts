@@ -34,15 +34,17 @@ export function isEdited({ sound, origin }: Working): boolean {
 
 type UndoStep = { revert(sound: Sound): Sound; origin?: Origin };
 
+const backTo = ({ sound, origin }: Working): UndoStep => ({ revert: () => sound, origin });
+
 export type WorkingSound = ReturnType<typeof createWorkingSound>;
 
 /** The sound being played and edited, and its undo history. */
-export function createWorkingSound(initial: Working) {
-  const store = createStore(() => ({ ...initial, canUndo: false }));
+export function createWorkingSound(initial: Working, replaced?: Working) {
+  const store = createStore(() => ({ ...initial, canUndo: replaced !== undefined }));
   const committed = createSignal();
   const editsReplaced = createSignal();
   const gestures = new Map<string, UndoStep>();
-  let history: UndoStep[] = [];
+  let history = replaced ? [backTo(replaced)] : [];
 
   function settle(change: Partial<Working>, steps = history) {
     history = steps.slice(-UNDO_STEPS);
@@ -70,7 +72,7 @@ export function createWorkingSound(initial: Working) {
   function load(next: Working) {
     const { sound, origin } = store.getState();
     if (equal({ sound, origin }, next)) return;
-    settle(next, [...history, { revert: () => sound, origin }]);
+    settle(next, [...history, backTo({ sound, origin })]);
     if (isEdited({ sound, origin })) editsReplaced.fire();
   }
 
@@ -98,6 +100,16 @@ export function createWorkingSound(initial: Working) {
     set<T>(field: Field<T>, value: T) {
       adjust(field, value);
       commit(field);
+    },
+
+    /** Unsaved edits that only loads have come after. They are kept over a restart, for Undo. */
+    replacedEdits(): Working | undefined {
+      const now = store.getState();
+      if (isEdited(now)) return undefined;
+      for (const { revert, origin } of [...history].reverse()) {
+        const before = origin && { sound: revert(now.sound), origin };
+        if (!before || isEdited(before)) return before;
+      }
     },
 
     undo() {

@@ -13,12 +13,21 @@ const labelSchema = z.object({
   edited: z.boolean(),
 });
 
-/** The working sound, with its name and where it came from. */
-export type StoredSound = z.infer<typeof labelSchema> & { sound: Sound };
+/** The working sound, its name and where it came from; and the unsaved one that it replaced. */
+export type StoredSound = z.infer<typeof labelSchema> & { sound: Sound; replaced?: StoredSound };
+
+const storedSchema = labelSchema.extend({ replaced: z.unknown().optional() });
+
+function read(content: unknown): StoredSound {
+  const { replaced, ...label } = storedSchema.parse(content);
+  const { sound } = readPresetContent(content);
+  return { ...label, sound, replaced: replaced ? read(replaced) : undefined };
+}
+
+function write({ sound, replaced, ...label }: StoredSound): object {
+  return { ...label, ...toPresetContent(sound), replaced: replaced && write(replaced) };
+}
 
 export function storedSound(store: KeyValueStore) {
-  return storedValue<StoredSound>(store, 'swaytone.sound', {
-    read: (content) => ({ ...labelSchema.parse(content), sound: readPresetContent(content).sound }),
-    write: ({ sound, ...label }) => ({ ...label, ...toPresetContent(sound) }),
-  });
+  return storedValue(store, 'swaytone.sound', { read, write });
 }

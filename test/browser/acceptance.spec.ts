@@ -162,7 +162,7 @@ test('11. Bad import', async ({ phone, page }) => {
   await phone.go('Presets');
   await phone.importFile('notes.txt', 'milk, eggs');
   await expect(page.getByRole('alert')).toHaveText(
-    'Not a valid preset fileIt is not JSON, or is cut off.',
+    'Not a valid preset fileIt is not valid JSON, or is cut off.',
   );
   await expect(phone.text(NO_PRESETS)).toBeVisible();
 });

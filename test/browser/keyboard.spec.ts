@@ -37,7 +37,8 @@ test('an octave shift under a finger keeps its note, and strands none', async ({
 
 test('a tab change under a finger ends its note', async ({ phone, page }) => {
   await phone.expectNotes([60]);
-  await page.getByRole('tab', { name: 'Synth' }).click();
+  await phone.touch(1, page.getByRole('tab', { name: 'Synth' }));
+  await phone.lift(1);
   await phone.expectSilence();
 });
 

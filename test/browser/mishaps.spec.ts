@@ -79,6 +79,24 @@ for (const [tool, message] of [
   });
 }
 
+test('a warning can’t be confirmed at the moment it opens', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.record(0.5);
+  await phone.go('Recordings');
+  await phone.button('More for Take 1').tap();
+  // In the page, so that the second tap follows the first as closely as a finger's would.
+  await page.evaluate(async () => {
+    for (let tap = 0; tap < 2; tap++) {
+      [...document.querySelectorAll('button')]
+        .find(({ textContent }) => textContent === 'Delete')
+        .click();
+      await new Promise((resolve) => setTimeout(resolve, 150));
+    }
+  });
+  await phone.choose('Cancel');
+  await expect(phone.button('More for Take 1')).toBeVisible();
+});
+
 test('an unknown link leads back to Play', async ({ phone }) => {
   await phone.launch(undefined, `${process.env.PREVIEW_URL}/nowhere`);
   await phone.button('Go to Play').tap();

@@ -6,11 +6,11 @@ import { themed, useSheet } from '@/src/theme/theme';
 import { Label, type LabelLook } from '../Label';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-type Props = Pick<TouchableProps, 'onPress' | 'style'> & LabelLook & { label: string };
+type Props = Pick<TouchableProps, 'onPress' | 'disabled' | 'style'> & LabelLook & { label: string };
 
-export function DialogButton({ label, onPress, style, ...look }: Props) {
+export function DialogButton({ label, onPress, disabled, style, ...look }: Props) {
   return (
-    <Touchable onPress={onPress} style={[useSheet(sheets).button, style]}>
+    <Touchable onPress={onPress} disabled={disabled} style={[useSheet(sheets).button, style]}>
       <Label {...look}>{label}</Label>
     </Touchable>
   );

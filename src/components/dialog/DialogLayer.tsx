@@ -8,7 +8,7 @@ import { themed, useSheet } from '@/src/theme/theme';
 
 import { useApp, useSlice } from '../appState';
 import { Label } from '../Label';
-import { DialogButton } from './DialogButton';
+import { OptionList } from './OptionList';
 import { TextQuestion } from './TextQuestion';
 
 function DialogCard({ dialog }: { dialog: Dialog }) {
@@ -47,17 +47,7 @@ function DialogCard({ dialog }: { dialog: Dialog }) {
           {dialog.kind === 'text' ? (
             <TextQuestion dialog={dialog} />
           ) : (
-            <>
-              {dialog.options.map(({ label, destructive }, index) => (
-                <DialogButton
-                  key={label}
-                  label={label}
-                  color={destructive ? 'danger' : 'accent'}
-                  onPress={() => dialog.pick(index)}
-                />
-              ))}
-              <DialogButton label="Cancel" color="detail" onPress={dialog.cancel} />
-            </>
+            <OptionList dialog={dialog} />
           )}
         </ScrollView>
       </View>

@@ -6,7 +6,7 @@ import { themed, useSheet } from '@/src/theme/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Label } from '../Label';
-import { TAB_ROLE, Touchable } from '../Touchable';
+import { ManyFingersContext, TAB_ROLE, Touchable } from '../Touchable';
 
 export type Tab = { route: string; label: string; icon: IconName };
 
@@ -40,9 +40,16 @@ export function TabStrip({ tabs, current, onSelect }: Props) {
   return (
     <View role="navigation" style={[styles.strip, { paddingBottom: Math.max(bottom, 4) }]}>
       <View role="tablist" aria-label="Screens" style={styles.row}>
-        {tabs.map((tab) => (
-          <TabButton key={tab.route} tab={tab} chosen={tab.route === current} onSelect={onSelect} />
-        ))}
+        <ManyFingersContext value>
+          {tabs.map((tab) => (
+            <TabButton
+              key={tab.route}
+              tab={tab}
+              chosen={tab.route === current}
+              onSelect={onSelect}
+            />
+          ))}
+        </ManyFingersContext>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -20,7 +20,7 @@ function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>
   if (!isVisible) return null;
   const problem = type === 'problem';
   return (
-    <View role="alert" style={styles.card}>
+    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.card}>
       <Icon name={problem ? 'alert' : 'check'} color={problem ? 'danger' : 'accent'} />
       <View style={styles.text}>
         <Label size="detail" weight="semibold">
@@ -32,7 +32,7 @@ function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>
           </Label>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
@@ -67,8 +67,6 @@ const sheets = themed((colors) => ({
   card: {
     width: '92%',
     maxWidth: 480,
-    // Playing goes on underneath.
-    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP + 2,

@@ -15,13 +15,19 @@ const STARTERS = STARTER_SOUNDS.map(({ name }, index) => ({ label: name, index }
 
 /** The sound's name and the starter sounds. Folded, the name opens them as a menu. */
 export function SoundHeader({ folded }: { folded: boolean }) {
-  const { sound, presets, dialogs } = useApp();
+  const { sound, transport, presets, dialogs } = useApp();
   const { name, starter } = useSlice(sound.store, (state) => state.origin);
   const edited = useSlice(sound.store, isEdited);
 
+  // A starter's riff is its pattern 1, and the others are empty.
+  function loadStarter(index: number) {
+    sound.loadStarter(index);
+    transport.select(0);
+  }
+
   async function chooseStarter() {
     const choice = await dialogs.choose({ title: 'Starter sounds' }, STARTERS);
-    if (choice) sound.loadStarter(choice.index);
+    if (choice) loadStarter(choice.index);
   }
 
   const title = (
@@ -51,12 +57,7 @@ export function SoundHeader({ folded }: { folded: boolean }) {
         <CapsuleButton label="Save" onPress={presets.save} />
       </HeaderRow>
       {!folded && (
-        <Pills
-          name="Starter sounds"
-          items={STARTERS}
-          selected={starter}
-          onSelect={sound.loadStarter}
-        />
+        <Pills name="Starter sounds" items={STARTERS} selected={starter} onSelect={loadStarter} />
       )}
     </>
   );
