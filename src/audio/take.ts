@@ -3,7 +3,7 @@ import { CHANNELS, SAMPLE_RATE } from '@/src/dsp/protocol';
 import { CAPTURE_OVERRUN, type AudioOutput } from './AudioOutput';
 import { createWavWriter, type ByteSink } from './wavWriter';
 
-export const MAX_TAKE_FRAMES = 30 * 60 * SAMPLE_RATE;
+const MAX_TAKE_FRAMES = 30 * 60 * SAMPLE_RATE;
 const READ_FRAMES = 4096;
 
 /** `ended` says why the take can't go on; the caller then stops it. */

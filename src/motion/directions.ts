@@ -3,7 +3,7 @@ import type { MotionState } from '@/src/patch/modulation';
 
 import type { Tilt } from './MotionSource';
 
-export type MotionTuning = {
+type MotionTuning = {
   sensitivity: number;
   deadZone: number;
   neutralX: number;

@@ -35,7 +35,7 @@ export const OCTAVE = 12;
 export const PITCH_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
 
 /** 60 is C4. */
-export function octaveOf(note: number): number {
+function octaveOf(note: number): number {
   return Math.floor(note / OCTAVE) - 1;
 }
 

@@ -30,7 +30,7 @@ export type Range = {
   choices?: readonly string[];
 };
 
-export type ParamSpec = Range & {
+type ParamSpec = Range & {
   engineParam: Param;
   /** Stands alone: "Filter frequency". */
   name: string;

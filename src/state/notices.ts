@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { InvalidPreset } from '@/src/patch/presetReader';
 
-export type Notice = { kind: 'info' | 'problem'; title: string; detail?: string };
+type Notice = { kind: 'info' | 'problem'; title: string; detail?: string };
 
 export type Notices = ReturnType<typeof createNotices>;
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const LONG_NAME = 'Wide Mellow Wobble for Warm Wednesdays 2';
+const LONG_NAME = 'Wide Mellow Wobble for Warm Wednesdays 2';
 
 const SECTIONS = {
   Synth: ['Osc A', 'Osc B', 'FM & Noise', 'Filter', 'Amp Env', 'Filter Env', 'Pitch Env', 'Voice'],

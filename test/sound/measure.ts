@@ -5,7 +5,7 @@ import { CHANNELS, SAMPLE_RATE } from '@/src/dsp/protocol';
 // Jest makes each look-up of a global slow.
 const { abs, cos, floor, log, log10, log2, max, PI, round, sqrt } = Math;
 
-export type Mono = Float32Array;
+type Mono = Float32Array;
 
 export const toFrames = (seconds: number) => round(seconds * SAMPLE_RATE);
 export const decibels = (ratio: number) => 20 * log10(max(ratio, 1e-12));

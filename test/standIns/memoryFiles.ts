@@ -1,7 +1,7 @@
 import type { FileStore } from '@/src/storage/FileStore';
 import type { KeyValueStore } from '@/src/storage/KeyValueStore';
 
-export type Disk = Map<string, Buffer>;
+type Disk = Map<string, Buffer>;
 
 /**
  * Files in a map. Changes happen in the same unsafe steps as on a phone, and the app can be made

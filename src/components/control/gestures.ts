@@ -14,7 +14,7 @@ const LONG_PRESS_MS = 550;
 
 type Move = { changeX: number; changeY: number; y: number };
 
-export type Control = Dragged & { reset?(): void; type?(): void };
+type Control = Dragged & { reset?(): void; type?(): void };
 
 /** Up or down is left to the list. */
 function sideways(): PanGesture {

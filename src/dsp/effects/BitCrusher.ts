@@ -16,7 +16,7 @@ const SILENT_PEAK: f32 = 1e-5;
 // Adding and removing 1.5 × 2²³ rounds a float to a whole number, with no call into the C library.
 const ROUNDER: f32 = 12582912;
 
-export function peakOf(stereo: StaticArray<f32>, frames: i32): f32 {
+function peakOf(stereo: StaticArray<f32>, frames: i32): f32 {
   const samples = provenArray(stereo);
   let square: f32 = 0;
   for (let i = 0; i < provenFrames(frames) * CHANNELS; i++) {

@@ -19,7 +19,7 @@ const LARGEST_DIAL = 200;
 function describeLinks({ params }: Sound, direction: Direction): string {
   const [first, ...others] = linkedTo(params, direction);
   if (!first) return 'Nothing';
-  return others.length > 0 ? `${PARAMS[first].name} +${others.length}` : PARAMS[first].name;
+  return others.length > 0 ? `${PARAMS[first].name}\u00a0+${others.length}` : PARAMS[first].name;
 }
 
 type LinksProps = TextProps & { direction: Direction; joint: string; brief?: boolean };
