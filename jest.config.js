@@ -14,6 +14,8 @@ const onPhone = (system) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest would leave one core idle, which on a two-core machine is half.
+  maxWorkers: '100%',
   projects: [
     underNode('unit', ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/*.test.ts']),
     underNode('native', ['<rootDir>/test/native/*.test.ts']),
