@@ -21,7 +21,7 @@ const echo = newBlock();
 /** A delay whose tap runs fast or slow. The shift is inside the loop, so each repeat adds to it. */
 export class PitchedDelay {
   private readonly line: DelayLine = new DelayLine(LONGEST_LINE);
-  private readonly tap: DelayTap = new DelayTap();
+  private readonly tap: DelayTap = new DelayTap(this.line);
   private readonly gains: EchoGains = new EchoGains();
   private smooth: f32 = 0;
   private rumble: f32 = 0;
@@ -41,11 +41,10 @@ export class PitchedDelay {
     if (semitones === 0) this.tap.follow(target);
     else this.shift(target >> TICK_BITS, semitones);
 
-    this.tap.read(this.line, echo, frames);
+    this.tap.read(echo, frames);
     this.trimBand(echo, frames);
     this.line.circulate(block, echo, this.gains, frames);
-    const unheard = this.gains.mix.wet.restsAt(0) && !fed;
-    if (unheard || this.tap.hasHeardAllOf(this.line)) this.line.forget();
+    this.tap.forgetUnheard(this.gains, fed);
   }
 
   /** Lets the tap drift, and splices it back to the far side when it has strayed too far. */

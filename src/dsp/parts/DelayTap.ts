@@ -2,6 +2,7 @@ import { SAMPLE_RATE } from '../protocol';
 import { BLOCK_FRAMES, newBlock } from './block';
 import { crossfade } from './crossfade';
 import { DelayLine, TICKS_PER_FRAME } from './DelayLine';
+import { EchoGains } from './EchoGains';
 
 // A block is read before it is written, at up to double speed, so the tap keeps two blocks behind.
 const NEAREST = (2 * BLOCK_FRAMES + 2) * TICKS_PER_FRAME;
@@ -27,14 +28,10 @@ export class DelayTap {
   private fadeFrames: i32 = 1;
   private fadeLeft: i32 = 0;
 
+  constructor(private readonly line: DelayLine) {}
+
   isFading(): boolean {
     return this.fadeLeft > 0;
-  }
-
-  hasHeardAllOf(line: DelayLine): boolean {
-    return !line.hasSoundWithin(
-      this.isFading() ? max(this.distance, this.oldDistance) : this.distance,
-    );
   }
 
   /** Only for a silent line. */
@@ -66,16 +63,23 @@ export class DelayTap {
     else this.drift = min(max(gap / SLIDE_FRAMES, -FASTEST_SLIDE), FASTEST_SLIDE);
   }
 
-  read(line: DelayLine, out: StaticArray<f32>, frames: i32): void {
-    line.read(out, this.distance, this.drift, frames);
+  read(out: StaticArray<f32>, frames: i32): void {
+    this.line.read(out, this.distance, this.drift, frames);
     this.distance += this.drift * frames;
     if (!this.isFading()) return;
 
     const count = min(frames, this.fadeLeft);
     const step: f32 = 1 / f32(this.fadeFrames);
-    line.read(fading, this.oldDistance, this.drift, count);
+    this.line.read(fading, this.oldDistance, this.drift, count);
     crossfade(out, fading, f32(this.fadeLeft) * step, -step, count);
     this.oldDistance += this.drift * count;
     this.fadeLeft -= count;
+  }
+
+  /** Empties the line once the tap has passed all its sound, or it is muted and no longer `fed`. */
+  forgetUnheard(gains: EchoGains, fed: boolean): void {
+    const furthest = this.isFading() ? max(this.distance, this.oldDistance) : this.distance;
+    const muted = gains.mix.wet.restsAt(0);
+    if ((muted && !fed) || !this.line.hasSoundWithin(furthest)) this.line.forget();
   }
 }

@@ -30,7 +30,7 @@ export class Voice {
   private framesToRelease: i32 = 0;
   private readonly downsampler: Downsampler = new Downsampler();
   private readonly line: DelayLine = new DelayLine(DELAY_CAPACITY);
-  private readonly tap: DelayTap = new DelayTap();
+  private readonly tap: DelayTap = new DelayTap(this.line);
 
   constructor(private readonly settings: VoiceSettings) {
     this.tone = new Tone(settings);
@@ -77,12 +77,11 @@ export class Voice {
 
     if (this.line.isRinging()) this.tap.follow(this.settings.echoDistance);
     else this.tap.jumpTo(this.settings.echoDistance);
-    this.tap.read(this.line, echo, frames);
+    this.tap.read(echo, frames);
     this.line.circulate(signal, echo, this.settings.echo, frames);
     out = provenArray(out);
     for (let i = 0; i < provenFrames(frames); i++) out[i] += signal[i];
-    const unheard = this.settings.echo.mix.wet.restsAt(0) && !this.hasTone();
-    if (unheard || this.tap.hasHeardAllOf(this.line)) this.line.forget();
+    this.tap.forgetUnheard(this.settings.echo, this.hasTone());
 
     if (this.framesToRelease > 0) {
       this.framesToRelease -= frames;
