@@ -1,3 +1,4 @@
+import { toReal } from './curve';
 import type { Range } from './parameters';
 
 const MINUS = '−';
@@ -72,6 +73,10 @@ export function formatValue(range: Range, real: number): string {
     case 'amount':
       return signed(real.toFixed(2));
   }
+}
+
+export function formatPosition(range: Range, position: number): string {
+  return formatValue(range, toReal(range, position));
 }
 
 /** The same text with its unit as a word, for a screen reader. */

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { clamp, toReal } from '@/src/patch/curve';
+import { clamp } from '@/src/patch/curve';
 import { partField } from '@/src/patch/fields';
 import { AMOUNT_RANGE, PARAMS, type ParamId } from '@/src/patch/parameters';
 import type { Direction } from '@/src/patch/sound';
-import { formatValue, spoken } from '@/src/patch/valueText';
+import { formatPosition, formatValue, spoken } from '@/src/patch/valueText';
 import { BUTTON_RADIUS } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/theme';
 
@@ -76,7 +76,7 @@ export function AmountKnob({ id, direction }: Props) {
   const reach = useSlice(store, ({ sound }) => {
     const setting = sound.params[id];
     const position = clamp(setting.value + setting[direction], 0, 1);
-    return setting[direction] === 0 ? null : formatValue(PARAMS[id], toReal(PARAMS[id], position));
+    return setting[direction] === 0 ? null : formatPosition(PARAMS[id], position);
   });
   const number = formatValue(AMOUNT_RANGE, amount);
   const speech = reach ? `${number}, reaches ${spoken(reach)}` : 'Not linked';

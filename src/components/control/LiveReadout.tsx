@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { toReal } from '@/src/patch/curve';
 import { PARAMS, type ParamId } from '@/src/patch/parameters';
-import { formatValue } from '@/src/patch/valueText';
+import { formatPosition } from '@/src/patch/valueText';
 
 import { useApp, useSlice } from '../appState';
 import { Label, type LabelLook } from '../Label';
@@ -13,7 +12,7 @@ import { useTilted } from './LiveRing';
 const SAMPLES = 40;
 
 function textAt(id: ParamId, position: number): string {
-  return formatValue(PARAMS[id], toReal(PARAMS[id], position));
+  return formatPosition(PARAMS[id], position);
 }
 
 function roughWidth(text: string): number {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { toPosition, toReal } from '@/src/patch/curve';
 import type { Range } from '@/src/patch/parameters';
-import { formatValue, spoken } from '@/src/patch/valueText';
+import { formatPosition, spoken } from '@/src/patch/valueText';
 import { GAP, MARGIN, TOUCH } from '@/src/theme/metrics';
 
 import { useApp, useSlice } from '../appState';
@@ -19,7 +19,7 @@ type Props = {
   /** For a screen reader and the typing dialog, where the label alone wouldn't be enough. */
   name?: string;
   range: Range;
-  /** Of positions, 0–1. It must keep its identity through a drag. */
+  /** Of positions, 0–1. */
   binding: Binding;
   reset(): void;
   /** In place of the plain number. */
@@ -28,11 +28,11 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The part that changes with the value, kept apart so that a drag doesn't rebuild its own gesture. */
+/** The part that changes with the value, kept apart so that a drag doesn't render the touch area. */
 function SliderFace(props: Props & { name: string; type(): void }) {
   const { label, name, range, binding, reset, type, readout, children } = props;
   const position = useSlice(binding, (value) => value);
-  const text = formatValue(range, toReal(range, position));
+  const text = formatPosition(range, position);
   const step = (way: 1 | -1) => setAtOnce(binding, nudge(range, position, way));
 
   return (
