@@ -60,8 +60,7 @@ export function createPresets(
     if (!target) return;
     const { sound } = working.store.getState();
     const preset = await write(target, sound);
-    working.relabel(preset.id, { name: preset.name, saved: sound });
-    working.setOrigin(fromPreset(preset, sound).origin);
+    working.markSaved(preset, sound);
     notices.info(`Saved “${preset.name}”`);
   }
 

@@ -77,11 +77,11 @@ export function createWorkingSound(initial: Working, replaced?: Working) {
   }
 
   /** Keeps the sound's label, and those that Undo brings back, true to a preset that has changed. */
-  function relabel(presetId: string, change: Partial<Origin>) {
+  function relabel(presetId: string, change: Partial<Origin>, current = store.getState().origin) {
     const update = (origin: Origin) =>
       origin.presetId === presetId ? { ...origin, ...change } : origin;
     settle(
-      { origin: update(store.getState().origin) },
+      { origin: update(current) },
       history.map((step) => ({ ...step, origin: step.origin && update(step.origin) })),
     );
   }
@@ -95,7 +95,10 @@ export function createWorkingSound(initial: Working, replaced?: Working) {
     load,
     relabel,
     loadStarter: (starter: number) => load(fromStarter(starter)),
-    setOrigin: (origin: Origin) => settle({ origin }),
+
+    markSaved(preset: { id: string; name: string }, saved: Sound) {
+      relabel(preset.id, { name: preset.name, saved }, fromPreset(preset, saved).origin);
+    },
 
     set<T>(field: Field<T>, value: T) {
       adjust(field, value);
