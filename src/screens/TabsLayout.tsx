@@ -18,13 +18,16 @@ const TABS: (Tab & { edits?: boolean })[] = [
 ];
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { listen } = useApp();
+  const { listen, notices } = useApp();
   const current = state.routes[state.index].name;
 
   // Listen mustn't play on where there is no button to stop it.
   useEffect(() => {
     if (!TABS.find(({ route }) => route === current)?.edits) listen.stop();
   }, [current, listen]);
+
+  // “Saved” would lie over the very row that it speaks of, at the top of its list.
+  useEffect(() => notices.dropConfirmation(), [current, notices]);
 
   return <TabStrip tabs={TABS} current={current} onSelect={navigation.navigate} />;
 }

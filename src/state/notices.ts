@@ -8,6 +8,9 @@ export type Notices = ReturnType<typeof createNotices>;
 
 const STORAGE_ADVICE = 'Check that the phone has free space, then try again.';
 
+/** It only says that something worked, so nothing is lost if it goes unread. */
+export const isConfirmation = ({ kind, detail }: Notice) => kind === 'info' && !detail;
+
 export function createNotices() {
   const store = createStore(() => ({ latest: null as Notice | null }));
   const post = (kind: Notice['kind']) => (title: string, detail?: string) =>
@@ -18,6 +21,11 @@ export function createNotices() {
     store,
     info: post('info'),
     problem,
+
+    dropConfirmation() {
+      const { latest } = store.getState();
+      if (latest && isConfirmation(latest)) store.setState({ latest: null });
+    },
 
     /** Wraps work on files, so that a failure is shown under `title` instead of thrown. */
     guarded<Args extends unknown[]>(

@@ -126,6 +126,7 @@ test('9. Preset round-trip', async ({ phone, page }) => {
   const { params, patterns, arp, bpm } = await workingSound();
   await phone.button('Save as…').tap();
   await phone.answer('Glass');
+  await expect(phone.text('Saved “Glass”')).toBeVisible();
   await expect(phone.radio(/^Glass/)).toBeChecked();
   await edit('70', 'D');
 

@@ -98,6 +98,13 @@ export const test = base.extend({
         await expect(phone.button('Stop recording')).toBeVisible();
         await page.waitForTimeout(seconds * 1000);
         await phone.button('Stop recording').tap();
+        await expect(phone.text(/^Saved “Take \d+”$/)).toBeVisible();
+      },
+
+      /** A toast that is still sliding in would take a tap meant for what lies under it. */
+      async waitOutToast(title) {
+        await expect(phone.text(title)).toBeVisible();
+        await expect(phone.text(title)).toBeHidden();
       },
     });
     expect(complaints).toEqual([]);

@@ -79,6 +79,30 @@ for (const [tool, message] of [
   });
 }
 
+test('a new take isn’t covered by its confirmation, but a problem stays up', async ({
+  phone,
+  page,
+}) => {
+  // No toast leaves by its own timer here.
+  await page.addInitScript(`{
+    const start = setTimeout;
+    window.setTimeout = (run, delay, ...rest) => (delay >= 2000 ? 0 : start(run, delay, ...rest));
+  }`);
+  await phone.launch();
+  await phone.record(0.5);
+  await phone.go('Recordings');
+  await expect(phone.button(/^Take 1/)).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await phone.go('Presets');
+  await phone.importFile('notes.txt', 'milk');
+  await expect(phone.text('Not a valid preset file')).toBeVisible();
+  await phone.go('Play');
+  await expect(phone.button('C4')).toBeVisible();
+  await phone.text('Not a valid preset file').tap();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('a warning can’t be confirmed at the moment it opens', async ({ phone, page }) => {
   await phone.launch();
   await phone.record(0.5);

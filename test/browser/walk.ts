@@ -30,6 +30,7 @@ export async function walk(phone, look) {
   await phone.button('Calibrate').tap();
   await phone.button('Save').tap();
   await phone.answer(LONG_NAME);
+  await phone.waitOutToast(`Saved “${LONG_NAME}”`);
   await phone.record(1);
   await look('Play with a long name');
 

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { isConfirmation } from '@/src/state/notices';
 import { CARD_RADIUS, FLOATING_SHADOW, GAP, MARGIN } from '@/src/theme/metrics';
 import { themed, useSheet } from '@/src/theme/theme';
 
@@ -45,9 +46,9 @@ export function Toasts() {
   const still = useReducedMotion();
 
   useEffect(() => {
-    if (!notice) return;
+    if (!notice) return Toast.hide();
     const { kind, title, detail } = notice;
-    const visibilityTime = kind === 'problem' || detail ? SHOWN_MS.long : SHOWN_MS.short;
+    const visibilityTime = isConfirmation(notice) ? SHOWN_MS.short : SHOWN_MS.long;
     Toast.show({ type: kind, text1: title, text2: detail, visibilityTime });
     AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
   }, [notice]);
