@@ -12,11 +12,13 @@ import { createStore } from 'zustand/vanilla';
 import type { Field } from '@/src/patch/fields';
 import type { App } from '@/src/state/app';
 
+import { AT_ONCE, MOVING_PACE, type Pace } from './pace';
+
 export type Source<State> = { subscribe(listener: () => void): () => void; getState(): State };
 
 export const AppContext = createContext<App | null>(null);
 
-/** Whether the surrounding screen is the one in front. Hidden tabs stay mounted, but do no work. */
+/** Whether the surrounding tab or pane is in view. A hidden one stays mounted, but does no work. */
 export const ShownContext = createContext<Source<boolean>>(createStore(() => true));
 
 export function useApp(): App {
@@ -25,21 +27,35 @@ export function useApp(): App {
   return app;
 }
 
-function useSubscribeWhileShown({ subscribe }: Source<unknown>) {
+function useSubscribeWhileShown({ subscribe }: Source<unknown>, pace: Pace) {
   const shown = useContext(ShownContext);
   return useCallback(
     (listener: () => void) => {
-      const ifShown = () => shown.getState() && listener();
-      const stops = [subscribe(ifShown), shown.subscribe(ifShown)];
-      return () => stops.forEach((stop) => stop());
+      const listen = () => subscribe(() => pace.request(listener));
+      let stopListening = shown.getState() ? listen() : null;
+      const stopWatching = shown.subscribe(() => {
+        stopListening?.();
+        stopListening = shown.getState() ? listen() : null;
+        if (stopListening) listener();
+      });
+      return () => {
+        stopWatching();
+        stopListening?.();
+        pace.cancel(listener);
+      };
     },
-    [subscribe, shown],
+    [subscribe, shown, pace],
   );
 }
 
 /** Re-renders when the selected value changes. */
-export function useSlice<State, T>(source: Source<State>, select: (state: State) => T): T {
-  return useSyncExternalStore(useSubscribeWhileShown(source), () => select(source.getState()));
+export function useSlice<State, T>(
+  source: Source<State>,
+  select: (state: State) => T,
+  pace = AT_ONCE,
+): T {
+  const subscribe = useSubscribeWhileShown(source, pace);
+  return useSyncExternalStore(subscribe, () => select(source.getState()));
 }
 
 /** Copies the selected value to a shared value as it changes, with no render. */
@@ -47,7 +63,7 @@ export function useLive<State, T extends number | string>(
   source: Source<State>,
   select: (state: State) => T,
 ): SharedValue<T> {
-  const subscribe = useSubscribeWhileShown(source);
+  const subscribe = useSubscribeWhileShown(source, MOVING_PACE);
   const shared = useSharedValue(select(source.getState()));
   // Reading a shared value back would wait for the UI thread.
   const copied = useRef<T>(null);

@@ -42,7 +42,14 @@ export const test = base.extend({
       },
 
       probe: (name) => page.evaluate((key) => window.probes[key], name),
-      valueOf: async (name) => Number(await phone.slider(name).getAttribute('aria-valuenow')),
+
+      async valueOf(name) {
+        // A control's numbers follow it on every fourth frame.
+        await page.evaluate(async () => {
+          for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+        });
+        return Number(await phone.slider(name).getAttribute('aria-valuenow'));
+      },
 
       expectSilence: () => expect.poll(async () => loudness(await hear(0.2))).toBeLessThan(-100),
       expectSound: () => expect.poll(async () => loudness(await hear(0.2))).toBeGreaterThan(-30),

@@ -12,6 +12,7 @@ import { useColors } from '@/src/theme/theme';
 
 import { useApp, useLive, useSlice } from '../appState';
 import { Label } from '../Label';
+import { READING_PACE } from '../pace';
 import { DIRECTION_SIGNS } from '../tilt/directionSigns';
 import { adjustable, askValue } from './adjustable';
 import { bindField, setAtOnce } from './binding';
@@ -72,21 +73,23 @@ export function AmountKnob({ id, direction }: Props) {
   const { store } = useApp().sound;
   const control = useKnobControl({ id, direction });
   const gestures = useGestures(knobGestures, control);
-  const amount = useSlice(store, ({ sound }) => sound.params[id][direction]);
-  const reach = useSlice(store, ({ sound }) => {
-    const setting = sound.params[id];
-    const position = clamp(setting.value + setting[direction], 0, 1);
-    return setting[direction] === 0 ? null : formatPosition(PARAMS[id], position);
-  });
+  const amount = useSlice(store, ({ sound }) => sound.params[id][direction], READING_PACE);
+  const reach = useSlice(
+    store,
+    ({ sound }) => {
+      const setting = sound.params[id];
+      const position = clamp(setting.value + setting[direction], 0, 1);
+      return setting[direction] === 0 ? null : formatPosition(PARAMS[id], position);
+    },
+    READING_PACE,
+  );
   const number = formatValue(AMOUNT_RANGE, amount);
   const speech = reach ? `${number}, reaches ${spoken(reach)}` : 'Not linked';
 
   return (
     <View {...adjustable({ ...control, share: amount, signed: true, speech })} style={styles.cell}>
       {reach !== null && <Glow direction={direction} />}
-      <View style={styles.dial}>
-        <Dial amount={amount} color={colors[direction]} />
-      </View>
+      <Dial source={control.binding} color={colors[direction]} width={CELL} />
       <View style={styles.words}>
         <Label size="small" weight="semibold" color={reach ? direction : 'detail'}>
           {DIRECTION_SIGNS[direction]}
@@ -103,7 +106,6 @@ export function AmountKnob({ id, direction }: Props) {
 const styles = StyleSheet.create({
   cell: { width: '50%', minHeight: CELL, flexDirection: 'row', alignItems: 'center' },
   glow: { position: 'absolute', inset: 1, borderRadius: BUTTON_RADIUS },
-  dial: { width: CELL, alignItems: 'center' },
   words: { flex: 1, gap: 2, paddingLeft: 2 },
   zone: { position: 'absolute', top: 0, bottom: 0 },
   dialZone: { left: 0, width: CELL },

@@ -2,6 +2,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useColors } from '@/src/theme/theme';
 
+import { useSlice, type Source } from '../appState';
+import { MOVING_PACE } from '../pace';
+
+type Props = { source: Source<number>; color: string; width: number };
+
 const SIZE = 42;
 const ARC_RADIUS = 18.5;
 const FULL_TURN_RADIANS = (135 * Math.PI) / 180;
@@ -16,13 +21,14 @@ function arc(from: number, to: number): string {
   return `M${point(from, ARC_RADIUS)}A${ARC_RADIUS} ${ARC_RADIUS} 0 ${flags} ${point(to, ARC_RADIUS)}`;
 }
 
-/** An amount, −1 to 1, as an arc from the top centre. */
-export function Dial({ amount, color }: { amount: number; color: string }) {
+/** An amount, −1 to 1, as an arc from the top centre. It stands in the middle of `width`. */
+export function Dial({ source, color, width }: Props) {
+  const amount = useSlice(source, (value) => value, MOVING_PACE);
   const colors = useColors();
   return (
     <Svg
       aria-hidden
-      width={SIZE}
+      width={width}
       height={SIZE}
       viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
       fill="none"

@@ -6,6 +6,7 @@ import { CARD_RADIUS, MARGIN } from '@/src/theme/metrics';
 import { themed, useColors, useSheet } from '@/src/theme/theme';
 
 import { useApp, useLive, useSlice } from '../appState';
+import { MOVING_PACE } from '../pace';
 import { ENVELOPE_BOX, envelopePath, type EnvelopeName } from './envelopePath';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -15,8 +16,10 @@ export function EnvelopeCurve({ envelope }: { envelope: EnvelopeName }) {
   const styles = useSheet(sheets);
   const colors = useColors();
   const { live, sound } = useApp();
-  const asSet = useSlice(sound.store, (state) =>
-    envelopePath(envelope, (id) => state.sound.params[id].value),
+  const asSet = useSlice(
+    sound.store,
+    (state) => envelopePath(envelope, (id) => state.sound.params[id].value),
+    MOVING_PACE,
   );
   const asHeard = useLive(live, (positions) => envelopePath(envelope, (id) => positions[id]));
   const animatedProps = useAnimatedProps(() => ({ d: asHeard.get() }));

@@ -7,6 +7,7 @@ import { formatPosition } from '@/src/patch/valueText';
 import { useApp, useSlice } from '../appState';
 import { Label, type LabelLook } from '../Label';
 import { LiveLabel } from '../LiveLabel';
+import { READING_PACE } from '../pace';
 import { useTilted } from './LiveRing';
 
 const SAMPLES = 40;
@@ -26,7 +27,11 @@ function widestText(id: ParamId): string {
 }
 
 function SetValue({ id, after = '', ...look }: LabelLook & { id: ParamId; after?: string }) {
-  const text = useSlice(useApp().sound.store, ({ sound }) => textAt(id, sound.params[id].value));
+  const text = useSlice(
+    useApp().sound.store,
+    ({ sound }) => textAt(id, sound.params[id].value),
+    READING_PACE,
+  );
   return (
     <Label {...look} size="control" figures>
       {text + after}

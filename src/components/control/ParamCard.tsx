@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { partField, settingField } from '@/src/patch/fields';
-import { isLinked } from '@/src/patch/modulation';
 import { PARAMS, type ParamId } from '@/src/patch/parameters';
 import { DIRECTIONS, tableSetting } from '@/src/patch/sound';
 
@@ -12,14 +12,19 @@ import { AmountKnob } from './AmountKnob';
 import { bindField } from './binding';
 import { LiveReadout } from './LiveReadout';
 import { LiveRing } from './LiveRing';
-import { ReachLines } from './ReachLines';
+import { ReachLine } from './ReachLine';
 import { Slider } from './Slider';
 
 /** The five-part control: a value, and how far each direction of tilt moves it. */
 export function ParamCard({ id }: { id: ParamId }) {
   const { sound } = useApp();
   const spec = PARAMS[id];
-  const linked = useSlice(sound.store, (state) => isLinked(state.sound.params[id]));
+  const links = useSlice(
+    sound.store,
+    useShallow((state) =>
+      DIRECTIONS.filter((direction) => state.sound.params[id][direction] !== 0),
+    ),
+  );
   const editing = useMemo(
     () => ({
       binding: bindField(sound, partField(id, 'value')),
@@ -30,14 +35,16 @@ export function ParamCard({ id }: { id: ParamId }) {
 
   return (
     <Card testID={`card-${id}`}>
-      <View>
+      <>
         <Slider
           {...editing}
           label={spec.label}
           name={spec.name}
           range={spec}
-          readout={linked ? <LiveReadout id={id} /> : undefined}>
-          {linked && <ReachLines id={id} />}
+          readout={links.length > 0 ? <LiveReadout id={id} /> : undefined}>
+          {links.map((direction) => (
+            <ReachLine key={direction} id={id} direction={direction} />
+          ))}
           <LiveRing id={id} />
         </Slider>
         <View style={styles.knobs}>
@@ -45,7 +52,7 @@ export function ParamCard({ id }: { id: ParamId }) {
             <AmountKnob key={direction} id={id} direction={direction} />
           ))}
         </View>
-      </View>
+      </>
     </Card>
   );
 }

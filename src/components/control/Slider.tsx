@@ -8,6 +8,7 @@ import { GAP, MARGIN, TOUCH } from '@/src/theme/metrics';
 
 import { useApp, useSlice } from '../appState';
 import { Label } from '../Label';
+import { READING_PACE } from '../pace';
 import { adjustable, askValue } from './adjustable';
 import { setAtOnce, type Binding } from './binding';
 import { nudge } from './drags';
@@ -31,9 +32,9 @@ type Props = {
 /** The part that changes with the value, kept apart so that a drag doesn't render the touch area. */
 function SliderFace(props: Props & { name: string; type(): void }) {
   const { label, name, range, binding, reset, type, readout, children } = props;
-  const position = useSlice(binding, (value) => value);
+  const position = useSlice(binding, (value) => value, READING_PACE);
   const text = formatPosition(range, position);
-  const step = (way: 1 | -1) => setAtOnce(binding, nudge(range, position, way));
+  const step = (way: 1 | -1) => setAtOnce(binding, nudge(range, binding.getState(), way));
 
   return (
     <View {...adjustable({ name, share: position, speech: spoken(text), step, reset, type })}>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { toPosition } from '@/src/patch/curve';
 import type { Range } from '@/src/patch/parameters';
 import { themed, useSheet } from '@/src/theme/theme';
 
 import { useLive } from '../appState';
+import { Bar } from './Bar';
 import type { Binding } from './binding';
 import { snap } from './drags';
 import { disc, Marker } from './Marker';
@@ -24,18 +24,12 @@ export function Track({ binding, range, children }: Props) {
   const styles = useSheet(sheets);
   const position = useLive(binding, (value) => thumbPosition(range, value));
   // A range that runs both ways fills from its zero.
-  const origin = toPosition(range, 0);
-  const filled = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: `${(position.get() + origin - 1) * 50}%` },
-      { scaleX: Math.abs(position.get() - origin) },
-    ],
-  }));
+  const origin = useLive(binding, () => toPosition(range, 0));
 
   return (
     <View style={styles.zone}>
       <View style={styles.rail}>
-        <Animated.View style={[styles.fill, filled]} />
+        <Bar from={origin} to={position} style={styles.fill} />
       </View>
       {children}
       <Marker position={position}>
