@@ -20,8 +20,9 @@
   user-select: none;
 }
 
-/* As a phone does: a hidden tab keeps its layout, and a moving view isn't painted again. */
-[aria-hidden='true'] > div > [role='main'] {
+/* As a phone does: a hidden tab or pane keeps its layout, and a moving view isn't painted again. */
+[aria-hidden='true'] > div > [role='main'],
+[aria-hidden='true'][data-testid='pane'] {
   content-visibility: hidden;
 }
 

@@ -1,3 +1,4 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { BUTTON_RADIUS, MARGIN, TOUCH } from '@/src/theme/metrics';
@@ -19,30 +20,53 @@ type Props<T> = {
 
 const HALF_GAP = 2;
 
+type ChoiceProps<T> = Pick<Props<T>, 'onChoose' | 'columns' | 'textSize'> & {
+  option: T;
+  name: string;
+  chosen: boolean;
+};
+
+function Choice<T>({ option, name, chosen, onChoose, columns, textSize }: ChoiceProps<T>) {
+  const styles = useSheet(sheets);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChoose(option)}
+      style={[styles.target, { width: `${100 / columns - 0.01}%` }]}>
+      <View style={[styles.option, chosen && styles.chosen]}>
+        <Label
+          size={textSize}
+          weight="medium"
+          color={chosen ? 'onFill' : 'text'}
+          style={styles.name}>
+          {name}
+        </Label>
+      </View>
+    </Touchable>
+  );
+}
+
 export function ChoiceGrid<T>(props: Props<T>) {
   const { label, options, chosen, onChoose, columns, nameOf, textSize = 'button' } = props;
   const styles = useSheet(sheets);
+  // One function for good, so that a new `onChoose` doesn't draw every choice again.
+  const latest = useRef(onChoose);
+  useLayoutEffect(() => void (latest.current = onChoose));
+  const choose = useCallback((option: T) => latest.current(option), []);
+
   return (
     <View style={styles.block}>
       <Label style={styles.label}>{label}</Label>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option, index) => (
-          <Touchable
+          <Choice
             key={index}
-            role="radio"
-            aria-checked={option === chosen}
-            onPress={() => onChoose(option)}
-            style={[styles.target, { width: `${100 / columns - 0.01}%` }]}>
-            <View style={[styles.option, option === chosen && styles.chosen]}>
-              <Label
-                size={textSize}
-                weight="medium"
-                color={option === chosen ? 'onFill' : 'text'}
-                style={styles.name}>
-                {nameOf?.(option) ?? String(option)}
-              </Label>
-            </View>
-          </Touchable>
+            {...{ option, columns, textSize }}
+            name={nameOf?.(option) ?? String(option)}
+            chosen={option === chosen}
+            onChoose={choose}
+          />
         ))}
       </View>
     </View>

@@ -8,7 +8,7 @@ import { BUTTON_RADIUS, GAP, MARGIN, TOUCH } from '@/src/theme/metrics';
 import { themed, useSheet } from '@/src/theme/theme';
 
 import { Label } from './Label';
-import { TAB_ROLE, Touchable } from './Touchable';
+import { ManyFingersContext, TAB_ROLE, Touchable } from './Touchable';
 
 type Props = {
   name: string;
@@ -67,13 +67,15 @@ export function Pills({ name, items, selected, onSelect }: Props) {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}>
       <View role="tablist" aria-label={name} style={styles.row}>
-        {items.map(({ label, mark }, index) => (
-          <Pill
-            key={label}
-            {...{ label, mark, index, onSelect, onPlace }}
-            chosen={index === selected}
-          />
-        ))}
+        <ManyFingersContext value>
+          {items.map(({ label, mark }, index) => (
+            <Pill
+              key={label}
+              {...{ label, mark, index, onSelect, onPlace }}
+              chosen={index === selected}
+            />
+          ))}
+        </ManyFingersContext>
       </View>
     </ScrollView>
   );

@@ -144,6 +144,42 @@ test('hidden screens do no work', async ({ phone, page }) => {
   expect(await phone.probe('changes')).toBe(0);
 });
 
+test('a card that a shorter section left spare comes back up to date, and edits its own parameter', async ({
+  phone,
+  page,
+}) => {
+  const AMOUNT = 'Filter envelope amount';
+  const before = await phone.valueOf(AMOUNT);
+  await phone.drag(phone.slider(AMOUNT), -100, 0);
+  await phone.go('Pitch Env');
+  await expect(page.getByRole('slider')).toHaveCount(10);
+  await phone.button('Undo').tap();
+  await phone.go('Filter');
+  await expect.poll(() => phone.valueOf(AMOUNT)).toBe(before);
+  await expect.poll(() => phone.ringOf('filter.envAmount')).toBeCloseTo(before / 100, 1);
+
+  await phone.go('Pitch Env', 'Osc B');
+  await phone.typeValue('Osc B level', '12');
+  await expect.poll(() => phone.ringOf('oscB.level')).toBeCloseTo(0.12, 2);
+});
+
+test('a section opens under a second finger, and the drag keeps its parameter', async ({
+  phone,
+  page,
+}) => {
+  await phone.touch(0, phone.slider(RESONANCE));
+  await phone.move(0, 20, 0);
+  await phone.touch(1, page.getByRole('tab', { name: 'Amp Env' }));
+  await phone.lift(1);
+  const decay = await phone.valueOf('Amp decay');
+  await phone.move(0, 0, 100);
+  await phone.move(0, 100, 0);
+  await phone.lift(0);
+  expect(await phone.valueOf('Amp decay')).toBe(decay);
+  await phone.go('Filter');
+  expect(await phone.valueOf(RESONANCE)).toBeGreaterThan(60);
+});
+
 for (const [section, envelope, name] of [
   ['Amp Env', 'amp', 'Amp attack'],
   ['Filter Env', 'filter', 'Filter attack'],

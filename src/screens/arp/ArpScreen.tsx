@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionPills, type Section } from '@/src/components/control/SectionPills';
+import { Pane } from '@/src/components/Pane';
 import { EditorHeader } from '@/src/components/shell/EditorHeader';
 
 import { ArpRate } from './ArpRate';
@@ -8,21 +10,28 @@ import { ArpReset } from './ArpReset';
 import { ArpScale } from './ArpScale';
 import { ArpSteps } from './ArpSteps';
 
-const SECTIONS: (Section & { Content: typeof ArpRate })[] = [
-  { label: 'Rate', params: ['arp.msOffset'], Content: ArpRate },
-  { label: 'Steps', Content: ArpSteps },
-  { label: 'Reset', Content: ArpReset },
-  { label: 'Scale', Content: ArpScale },
+const SECTIONS: (Section & { content: ReactNode })[] = [
+  { label: 'Rate', params: ['arp.msOffset'], content: <ArpRate /> },
+  { label: 'Steps', content: <ArpSteps /> },
+  { label: 'Reset', content: <ArpReset /> },
+  { label: 'Scale', content: <ArpScale /> },
 ];
 
 export function ArpScreen() {
   const [shown, setShown] = useState(0);
-  const { Content } = SECTIONS[shown];
   return (
     <>
       <EditorHeader title="Arp" />
       <SectionPills sections={SECTIONS} selected={shown} onSelect={setShown} />
-      <Content />
+      <View style={styles.fill}>
+        {SECTIONS.map(({ label, content }, index) => (
+          <Pane key={label} shown={index === shown} style={styles.fill}>
+            {content}
+          </Pane>
+        ))}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
