@@ -7,7 +7,6 @@ import { mishaps } from './mishaps';
 import { poseToReading } from './poseToReading';
 
 const GRAVITY = 9.80665;
-const REAL_SENSOR_GRACE_MS = 500;
 
 /** Where the tilt pad holds the imaginary phone. */
 export const padPose = createStore<Tilt>(() => ({ x: 0, y: 0 }));
@@ -18,7 +17,6 @@ export const previewMotion: MotionSource = {
     const readPad = createTiltReader('ios');
     // Safari keeps iOS's signs; every other browser follows the standard, which has Android's.
     const readSensor = createTiltReader(navigator.vendor.startsWith('Apple') ? 'ios' : 'android');
-    let lastReal = -Infinity;
 
     function emit(tilt: Tilt) {
       if (!mishaps.noSensor) listener({ ...tilt, seconds: performance.now() / 1000 });
@@ -26,18 +24,18 @@ export const previewMotion: MotionSource = {
 
     function onMotion({ accelerationIncludingGravity: force }: DeviceMotionEvent) {
       if (!force || force.x === null || force.y === null || force.z === null) return;
-      lastReal = performance.now();
+      clearInterval(padTimer);
       emit(readSensor({ x: force.x / GRAVITY, y: force.y / GRAVITY, z: force.z / GRAVITY }));
     }
 
-    const timer = setInterval(() => {
-      if (performance.now() - lastReal < REAL_SENSOR_GRACE_MS) return;
-      emit(readPad(poseToReading(padPose.getState())));
-    }, 1000 / MOTION_RATE);
+    const padTimer = setInterval(
+      () => emit(readPad(poseToReading(padPose.getState()))),
+      1000 / MOTION_RATE,
+    );
     window.addEventListener('devicemotion', onMotion);
 
     return () => {
-      clearInterval(timer);
+      clearInterval(padTimer);
       window.removeEventListener('devicemotion', onMotion);
     };
   },
