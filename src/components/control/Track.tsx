@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { toPosition } from '@/src/patch/curve';
 import type { Range } from '@/src/patch/parameters';
@@ -24,7 +25,8 @@ export function Track({ binding, range, children }: Props) {
   const styles = useSheet(sheets);
   const position = useLive(binding, (value) => thumbPosition(range, value));
   // A range that runs both ways fills from its zero.
-  const origin = useLive(binding, () => toPosition(range, 0));
+  const zero = toPosition(range, 0);
+  const origin = useDerivedValue(() => zero);
 
   return (
     <View style={styles.zone}>
