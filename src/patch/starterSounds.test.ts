@@ -9,8 +9,8 @@ import { STARTER_SOUNDS } from './starterSounds';
 const FLAT = { x: 0, y: 0 };
 const RIFF = [{ at: 0, sequencer: 'start' }];
 
-const play = (starter, pose, notes = RIFF, seconds = 4) =>
-  hear({ seconds, starter, events: [tilt(0, pose), ...notes] });
+const play = (starter, pose, notes = RIFF) =>
+  hear({ seconds: 4, starter, events: [tilt(0, pose), ...notes] });
 
 /** Octave-band levels every 93 ms, down to 45 dB under the loudest: what an ear keeps, without phase. */
 function impression(sound) {
@@ -46,10 +46,10 @@ describe.each(STARTER_SOUNDS.map(({ name }, starter) => [name, starter]))('%s', 
 
   test('is silenced by no pose', () => {
     for (const notes of [RIFF, key(48), key(71)]) {
-      const loudnessIn = (pose) => loudness(play(starter, pose, notes, 1));
-      const rest = loudnessIn(FLAT);
+      const rest = loudness(play(starter, FLAT, notes));
       for (const x of [-1.1, -0.5, 0, 0.5, 1.1]) {
-        for (const y of [-1.1, 0, 1.1]) expect(loudnessIn({ x, y })).toBeGreaterThan(rest - 12);
+        for (const y of [-1.1, 0, 1.1])
+          expect(loudness(play(starter, { x, y }, notes))).toBeGreaterThan(rest - 12);
       }
     }
   });

@@ -151,6 +151,7 @@ test('a card that a shorter section left spare comes back up to date, and edits 
   const AMOUNT = 'Filter envelope amount';
   const before = await phone.valueOf(AMOUNT);
   await phone.drag(phone.slider(AMOUNT), -100, 0);
+  expect(await phone.valueOf(AMOUNT)).toBeLessThan(before);
   await phone.go('Pitch Env');
   await expect(page.getByRole('slider')).toHaveCount(10);
   await phone.button('Undo').tap();
