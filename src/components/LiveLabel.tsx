@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
 import { useLive, type Source } from './appState';
 import { Label, useLabelProps, type LabelLook } from './Label';
+import { READING_PACE } from './pace';
 
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
@@ -17,7 +18,7 @@ type Props<State> = LabelLook & {
 
 /** Text that changes with no render. Only an input's text can, so this is one that takes no touch. */
 export function LiveLabel<State>({ source, text, widest, align = 'left', ...look }: Props<State>) {
-  const shown = useLive(source, text);
+  const shown = useLive(source, text, READING_PACE);
   const [initial] = useState(() => text(source.getState()));
   const { style, maxFontSizeMultiplier } = useLabelProps({ ...look, figures: true });
   // A render of TextInput puts `defaultValue` back in place of `text`, so both follow.

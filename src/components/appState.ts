@@ -62,8 +62,9 @@ export function useSlice<State, T>(
 export function useLive<State, T extends number | string>(
   source: Source<State>,
   select: (state: State) => T,
+  pace = MOVING_PACE,
 ): SharedValue<T> {
-  const subscribe = useSubscribeWhileShown(source, MOVING_PACE);
+  const subscribe = useSubscribeWhileShown(source, pace);
   const shared = useSharedValue(select(source.getState()));
   // Reading a shared value back would wait for the UI thread.
   const copied = useRef<T>(null);

@@ -35,5 +35,5 @@ export const AT_ONCE: Pace = { request: (listener) => listener(), cancel() {} };
  */
 export const MOVING_PACE = Platform.OS === 'web' ? onFrames(0) : AT_ONCE;
 
-/** For text that a drag changes. Every fourth frame is still faster than it can be read. */
+/** For text that a drag or the tilt changes. Every fourth frame is still faster than it can be read. */
 export const READING_PACE = onFrames(60);
