@@ -21,7 +21,6 @@
 }
 
 /* As a phone does: a hidden tab or pane keeps its layout, and a moving view isn't painted again. */
-[aria-hidden='true'] > div > [role='main'],
 [aria-hidden='true'][data-testid='pane'] {
   content-visibility: hidden;
 }

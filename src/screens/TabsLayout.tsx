@@ -1,10 +1,8 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
 
 import { useApp } from '@/src/components/appState';
-import { Screen } from '@/src/components/shell/Screen';
+import { PaneTabs, type TabBarProps } from '@/src/components/shell/PaneTabs';
 import { TabStrip, type Tab } from '@/src/components/shell/TabStrip';
-import { useColors } from '@/src/theme/theme';
 
 const TABS: (Tab & { edits?: boolean })[] = [
   { route: 'index', label: 'Play', icon: 'keys' },
@@ -17,9 +15,8 @@ const TABS: (Tab & { edits?: boolean })[] = [
   { route: 'settings', label: 'Settings', icon: 'sliders' },
 ];
 
-function TabBar({ state, navigation }: BottomTabBarProps) {
+function TabBar({ current, onSelect }: TabBarProps) {
   const { listen, notices } = useApp();
-  const current = state.routes[state.index].name;
 
   // Listen mustn't play on where there is no button to stop it.
   useEffect(() => {
@@ -29,20 +26,15 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
   // “Saved” would lie over the very row that it speaks of, at the top of its list.
   useEffect(() => notices.dropConfirmation(), [current, notices]);
 
-  return <TabStrip tabs={TABS} current={current} onSelect={navigation.navigate} />;
+  return <TabStrip tabs={TABS} current={current} onSelect={onSelect} />;
 }
 
 export function TabsLayout() {
-  const backgroundColor = useColors().ground;
   return (
-    <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <Screen>{children}</Screen>}
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}>
+    <PaneTabs bar={TabBar}>
       {TABS.map(({ route, label }) => (
-        // Built at launch: building one later would hold up the tilt in the middle of playing.
-        <Tabs.Screen key={route} name={route} options={{ title: label, lazy: false }} />
+        <PaneTabs.Screen key={route} name={route} options={{ title: label }} />
       ))}
-    </Tabs>
+    </PaneTabs>
   );
 }
