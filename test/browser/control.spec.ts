@@ -94,6 +94,18 @@ test('turning a dial doesn’t scroll; it ticks at 0, and its reach line shows a
   expect(await phone.probe('ticks')).toBe(1);
 });
 
+test('a dial draws its amount, and the next one after a change of section', async ({ phone }) => {
+  const part = (name, testId) => phone.slider(name).getByTestId(testId);
+  await phone.drag(dialOf(phone, RIGHT), 0, -130);
+  await expect(part(RIGHT, 'arc')).toHaveAttribute('d', /^M0.00 -18.50A.* 13.08 13.08$/);
+  await expect(part(RIGHT, 'arc')).toHaveCSS('stroke-opacity', '1');
+  await expect(part(RIGHT, 'pointer')).toHaveAttribute('d', /L7.78 7.78$/);
+
+  await phone.go('Amp Env');
+  await expect(part('Amp attack, right tilt', 'arc')).toHaveCSS('stroke-opacity', '0');
+  await expect(part('Amp attack, right tilt', 'pointer')).toHaveAttribute('d', /L0.00 -11.00$/);
+});
+
 test('two fingers work two controls', async ({ phone }) => {
   await phone.touch(0, phone.slider(RESONANCE));
   await phone.move(0, 20, 0);
@@ -186,14 +198,15 @@ for (const [section, envelope, name] of [
   ['Filter Env', 'filter', 'Filter attack'],
 ]) {
   test(`the ${envelope} envelope’s curve follows edits and tilt`, async ({ phone, page }) => {
-    const attackWidth = async () =>
-      parseFloat((await page.getByTestId(`curve-${envelope}`).getAttribute('d')).split('L')[1]);
+    const attackWidth = async (curve = `curve-${envelope}`) =>
+      parseFloat((await page.getByTestId(curve).getAttribute('d')).split('L')[1]);
     await phone.go(section);
     await phone.typeValue(name, '70 ms');
     await expect.poll(attackWidth).toBeCloseTo(48, 0);
     await phone.typeValue(`${name}, back tilt`, '1');
     await phone.tilt(0, 1);
     await expect.poll(attackWidth).toBeCloseTo(93, 0);
+    expect(await attackWidth(`curve-${envelope}-as-set`)).toBeCloseTo(48, 0);
   });
 }
 

@@ -1,28 +1,25 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { useAnimatedProps } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
 
 import { CARD_RADIUS, MARGIN } from '@/src/theme/metrics';
 import { themed, useColors, useSheet } from '@/src/theme/theme';
 
-import { useApp, useLive, useSlice } from '../appState';
-import { MOVING_PACE } from '../pace';
+import { useApp, useLive } from '../appState';
+import { AnimatedPath } from './AnimatedPath';
 import { ENVELOPE_BOX, envelopePath, type EnvelopeName } from './envelopePath';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** The envelope as it sounds now, over a dashed line of it as it is set. */
 export function EnvelopeCurve({ envelope }: { envelope: EnvelopeName }) {
   const styles = useSheet(sheets);
   const colors = useColors();
   const { live, sound } = useApp();
-  const asSet = useSlice(
-    sound.store,
-    (state) => envelopePath(envelope, (id) => state.sound.params[id].value),
-    MOVING_PACE,
+  const asSet = useLive(sound.store, (state) =>
+    envelopePath(envelope, (id) => state.sound.params[id].value),
   );
   const asHeard = useLive(live, (positions) => envelopePath(envelope, (id) => positions[id]));
-  const animatedProps = useAnimatedProps(() => ({ d: asHeard.get() }));
+  const dashed = useAnimatedProps(() => ({ d: asSet.get() }));
+  const filled = useAnimatedProps(() => ({ d: asHeard.get() }));
 
   return (
     <View
@@ -31,8 +28,9 @@ export function EnvelopeCurve({ envelope }: { envelope: EnvelopeName }) {
       aria-label={`Curve of the ${envelope} envelope`}
       style={styles.card}>
       <Svg width="100%" height="100%" viewBox={ENVELOPE_BOX} preserveAspectRatio="none">
-        <Path
-          d={asSet}
+        <AnimatedPath
+          testID={`curve-${envelope}-as-set`}
+          animatedProps={dashed}
           fill="none"
           stroke={colors.detail}
           strokeDasharray="3 4"
@@ -40,7 +38,7 @@ export function EnvelopeCurve({ envelope }: { envelope: EnvelopeName }) {
         />
         <AnimatedPath
           testID={`curve-${envelope}`}
-          animatedProps={animatedProps}
+          animatedProps={filled}
           fill={colors.accent}
           fillOpacity={0.16}
           stroke={colors.accent}
