@@ -66,7 +66,7 @@ export const test = base.extend({
           .toEqual(notes),
 
       async ringOf(id) {
-        const ring = page.getByTestId(`ring-${id}`);
+        const ring = page.getByTestId(`card-${id}`).getByTestId('ring');
         const [disc, track] = [await ring.boundingBox(), await ring.locator('../..').boundingBox()];
         return (disc.x + disc.width / 2 - track.x) / track.width;
       },

@@ -26,7 +26,7 @@ export function LiveRing({ id }: { id: ParamId }) {
   const strength = useAnimatedStyle(() => ({ opacity: tilted.get() ? 1 : RESTING_OPACITY }));
   return (
     <Marker position={position}>
-      <Animated.View testID={`ring-${id}`} aria-hidden style={[styles.ring, strength]} />
+      <Animated.View testID="ring" aria-hidden style={[styles.ring, strength]} />
     </Marker>
   );
 }
