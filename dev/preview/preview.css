@@ -20,13 +20,9 @@
   user-select: none;
 }
 
-/* As a phone does: a hidden tab or pane keeps its layout, and a moving view isn't painted again. */
+/* As a phone does: a hidden tab or pane keeps its layout. */
 [aria-hidden='true'][data-testid='pane'] {
   content-visibility: hidden;
-}
-
-[data-testid='tilt-dot'] {
-  will-change: transform;
 }
 
 .tools {
