@@ -106,7 +106,7 @@ export function AmountKnob({ id, direction }: Props) {
 const styles = StyleSheet.create({
   cell: { width: '50%', minHeight: CELL, flexDirection: 'row', alignItems: 'center' },
   glow: { position: 'absolute', inset: 1, borderRadius: BUTTON_RADIUS },
-  words: { flex: 1, gap: 2, paddingLeft: 2 },
+  words: { flex: 1, gap: 2, paddingLeft: CELL + 2 },
   zone: { position: 'absolute', top: 0, bottom: 0 },
   dialZone: { left: 0, width: CELL },
   wordsZone: { left: CELL, right: 0 },

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -24,7 +25,7 @@ function arc(from: number, to: number): string {
   return `M${point(from, ARC_RADIUS)}A${ARC_RADIUS} ${ARC_RADIUS} 0 ${flags} ${point(to, ARC_RADIUS)}`;
 }
 
-/** An amount, −1 to 1, as an arc from the top centre. It stands in the middle of `width`. */
+/** An amount, −1 to 1, as an arc from the top centre. It lies at the left of its parent. */
 export function Dial({ source, color, width }: Props) {
   const amount = useLive(source, (value) => value);
   // At 0 the arc is clear but not empty, as iOS takes a shape's frame from its path.
@@ -43,7 +44,8 @@ export function Dial({ source, color, width }: Props) {
       height={SIZE}
       viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
       fill="none"
-      strokeLinecap="round">
+      strokeLinecap="round"
+      style={styles.dial}>
       <Path d={arc(-1, 1)} stroke={colors.track} strokeWidth={4} />
       <AnimatedPath testID="arc" animatedProps={swept} stroke={color} strokeWidth={4} />
       <Circle r={12.5} fill={colors.inset} />
@@ -51,3 +53,8 @@ export function Dial({ source, color, width }: Props) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  // Were it in the flow, a browser would lay the screen out again for each new arc.
+  dial: { position: 'absolute', left: 0, top: '50%', marginTop: -SIZE / 2 },
+});
