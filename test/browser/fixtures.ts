@@ -44,9 +44,11 @@ export const test = base.extend({
       probe: (name) => page.evaluate((key) => window.probes[key], name),
 
       async valueOf(name) {
-        // A control's numbers follow it on every fourth frame.
+        // A control's numbers follow it within a quarter of a second of frames.
         await page.evaluate(async () => {
-          for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+          const frame = () => new Promise(requestAnimationFrame);
+          const start = await frame();
+          for (let now = start; now - start < 250;) now = await frame();
         });
         return Number(await phone.slider(name).getAttribute('aria-valuenow'));
       },
