@@ -8,14 +8,14 @@ type Props = Pick<ViewProps, 'style' | 'children'> & { shown: boolean };
 
 /** Keeps its children built, but idle, while they aren't shown. */
 export function Pane({ shown, style, children }: Props) {
-  const screen = useContext(ShownContext);
+  const outer = useContext(ShownContext);
   const [inView] = useState(() => createStore(() => false));
 
   useLayoutEffect(() => {
-    const follow = () => inView.setState(shown && screen.getState());
+    const follow = () => inView.setState(shown && outer.getState());
     follow();
-    return screen.subscribe(follow);
-  }, [inView, screen, shown]);
+    return outer.subscribe(follow);
+  }, [inView, outer, shown]);
 
   return (
     <View

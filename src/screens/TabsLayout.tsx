@@ -32,8 +32,8 @@ function TabBar({ current, onSelect }: TabBarProps) {
 export function TabsLayout() {
   return (
     <PaneTabs bar={TabBar}>
-      {TABS.map(({ route, label }) => (
-        <PaneTabs.Screen key={route} name={route} options={{ title: label }} />
+      {TABS.map(({ route }) => (
+        <PaneTabs.Screen key={route} name={route} />
       ))}
     </PaneTabs>
   );
